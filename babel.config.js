@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['transform-inline-environment-variables', { include: ['CONTENT_URL'] }],
+    // Must stay last.
+    'react-native-worklets/plugin',
+  ],
+};

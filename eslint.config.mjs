@@ -1,0 +1,121 @@
+import js from '@eslint/js';
+import boundaries from 'eslint-plugin-boundaries';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+/** Each layer may import only from the layers after it. */
+const LAYERS = ['screens', 'components', 'hooks', 'services', 'api', 'utils'];
+
+const HEAVY_ROOTS = [
+  { name: 'lodash', message: "Import 'lodash/x'." },
+  { name: 'lucide-react-native', message: "Import 'lucide-react-native/icons/x'." },
+  { name: '@reactvision/react-viro', message: "Import its 'dist/components/…' file." },
+];
+
+const refuseFile = (message) => ({
+  'no-restricted-syntax': ['error', { selector: 'Program', message }],
+});
+
+export default [
+  { ignores: ['dist', 'android', 'ios', 'coverage'] },
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,mjs}'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    rules: {
+      eqeqeq: 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+  {
+    files: ['*.config.{js,mjs}', '{tools,test,bench}/**', 'web/*.mjs', '**/*.test.js'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  {
+    files: ['**/*.web.js', 'test/browser/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  { files: ['web/public/*.js'], languageOptions: { globals: globals.serviceworker } },
+  {
+    files: ['src/**/*.js', 'App.js', 'index.js', 'index.web.js'],
+    ignores: ['**/*.test.js'],
+    languageOptions: {
+      globals: { ...globals['shared-node-browser'], process: 'readonly', require: 'readonly' },
+    },
+    rules: {
+      'no-restricted-imports': ['error', { paths: HEAVY_ROOTS }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', property: 'Segmenter', message: 'Not in Hermes. Use utils/typedText.' },
+        { object: 'AbortSignal', property: 'timeout', message: 'Use an AbortController.' },
+        { object: 'Alert', property: 'alert', message: 'Silent in a browser. Use Confirm.' },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.js'],
+    ignores: ['**/*.test.js'],
+    plugins: { boundaries },
+    settings: {
+      'boundaries/elements': [
+        { type: 'feature', pattern: 'src/screens/*' },
+        ...LAYERS.map((layer) => ({ type: layer, pattern: `src/${layer}` })),
+      ],
+    },
+    rules: {
+      'boundaries/dependencies': [
+        'error',
+        {
+          default: 'disallow',
+          message: `Imports run one way (${LAYERS.join(' → ')}), and never between features.`,
+          policies: [
+            ...LAYERS.slice(0, -1).map((layer, index) => [layer, LAYERS.slice(index + 1)]),
+            ['screens', ['feature']],
+            ['feature', LAYERS.slice(1)],
+          ].map(([type, types]) => ({
+            from: { element: { type } },
+            allow: { to: { element: { type: types } } },
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/utils/**/*.js'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: HEAVY_ROOTS,
+          patterns: [{ regex: 'react|redux', message: 'Rules are pure. Move this to a service.' }],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], :matches(NewExpression[callee.name='Date'], CallExpression[callee.name='moment'])[arguments.length=0]",
+          message: 'Take `now` as an argument.',
+        },
+        {
+          selector: "MemberExpression[object.name='Math'][property.name='random']",
+          message: 'Take the random source as an argument.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{js,mjs}'],
+    ignores: LAYERS.map((layer) => `src/${layer}/**`),
+    rules: refuseFile(`src/ holds only ${LAYERS.join(', ')}.`),
+  },
+];

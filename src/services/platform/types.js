@@ -1,0 +1,63 @@
+/**
+ * What the app needs from a device. `x.js` provides it on phones and `x.web.js` in browsers.
+ *
+ * @typedef {object} Platform
+ * @property {import('@react-native-async-storage/async-storage').AsyncStorage} storage The fan's own data.
+ * @property {Files} files The content cache.
+ * @property {Notifications} notifications
+ * @property {Tabs} tabs
+ * @property {import('../../api/fetchManifest').ContentSource} contentSource
+ */
+
+/**
+ * A flat folder of text files that the OS neither purges nor backs up.
+ *
+ * @typedef {object} Files
+ * @property {(name: string) => Promise<string | null>} read Null when there is no such file.
+ * @property {(name: string, text: string) => Promise<void>} write A reader never sees half a file.
+ * @property {(name: string) => Promise<void>} remove Resolves even if there is no such file.
+ * @property {() => Promise<string[]>} list
+ */
+
+/**
+ * `undecided` means that asking may still show the system's prompt, `denied` that only the
+ * system's settings can allow it.
+ *
+ * @typedef {'granted' | 'undecided' | 'denied' | 'unsupported'} Permission
+ */
+
+/**
+ * @typedef {object} PlannedNotification
+ * @property {string} id Stable: scheduling the same id again replaces the earlier one.
+ * @property {string} entryId
+ * @property {string} title Plain text.
+ * @property {string} body Plain text.
+ * @property {number} fireAt Epoch milliseconds.
+ */
+
+/**
+ * @typedef {object} Notifications
+ * @property {boolean} ringsWhenClosed
+ * @property {() => Promise<Permission>} getPermission Never prompts.
+ * @property {() => Promise<Permission>} requestPermission
+ * @property {(() => Promise<void>) | null} openSettings Null where an app can't open them.
+ * @property {() => Promise<boolean>} isPunctual False while Android withholds exact alarms.
+ * @property {() => Promise<void>} openPunctualitySettings
+ * @property {() => Promise<string[]>} pendingIds
+ * @property {(notification: PlannedNotification) => Promise<void>} schedule Rejects a past time.
+ * @property {(id: string) => Promise<void>} cancel Cancels one that is pending.
+ * @property {() => Promise<void>} cancelAll Cancels those pending and clears those shown.
+ * @property {(listener: (entryId: string) => void) => () => void} onOpen Reports each tap once,
+ *   including the one that launched the app. Returns a function that stops listening.
+ */
+
+/**
+ * Other running copies of the app that share its storage. A phone has none.
+ *
+ * @typedef {object} Tabs
+ * @property {<T>(name: string, work: () => Promise<T>) => Promise<T>} exclusively
+ * @property {() => void} announceChange
+ * @property {(listener: () => void) => () => void} onChange
+ */
+
+export {};
