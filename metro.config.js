@@ -1,0 +1,6 @@
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines the address, and Metro would otherwise serve files cached with the last one.
+  cacheVersion: `CONTENT_URL=${process.env.CONTENT_URL ?? ''}`,
+});

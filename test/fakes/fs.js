@@ -1,0 +1,97 @@
+import { posix } from 'node:path';
+import { Platform } from 'react-native';
+
+export const DocumentDirectoryPath = '/app/documents';
+export const CachesDirectoryPath = '/app/caches';
+
+const fresh = () => ({
+  files: new Map(),
+  folders: new Set([DocumentDirectoryPath, CachesDirectoryPath]),
+  excludedFromBackup: new Set(),
+  failsReads: false,
+  failsWrites: false,
+  changesLeft: Infinity,
+});
+const state = (globalThis.fakeFs ??= fresh());
+
+const failure = (code, path) => Object.assign(new Error(`${code}: '${path}'`), { code });
+const isPresent = (path) => state.files.has(path) || state.folders.has(path);
+const isStopped = () => state.changesLeft-- <= 0;
+
+function expectFolder(path) {
+  if (!state.folders.has(path)) throw failure('ENOENT', path);
+}
+
+export const exists = async (path) => isPresent(path);
+
+export async function mkdir(path, { NSURLIsExcludedFromBackupKey } = {}) {
+  for (let folder = path; folder !== '/'; folder = posix.dirname(folder)) state.folders.add(folder);
+  if (NSURLIsExcludedFromBackupKey && Platform.OS === 'ios') state.excludedFromBackup.add(path);
+}
+
+export async function readdir(path) {
+  expectFolder(path);
+  return [...state.files.keys(), ...state.folders]
+    .filter((each) => posix.dirname(each) === path)
+    .map((each) => posix.basename(each));
+}
+
+export async function readFile(path, encoding = 'utf8') {
+  if (!state.files.has(path)) throw failure('ENOENT', path);
+  if (state.failsReads) throw failure('EIO', path);
+  return state.files.get(path).toString(encoding);
+}
+
+export async function writeFile(path, text, encoding = 'utf8') {
+  expectFolder(posix.dirname(path));
+  const bytes = Buffer.from(text, encoding);
+  if (isStopped() || state.failsWrites) {
+    state.files.set(path, bytes.subarray(0, bytes.length / 2));
+    throw failure('ENOSPC', path);
+  }
+  state.files.set(path, bytes);
+}
+
+export async function moveFile(from, to) {
+  if (!state.files.has(from)) throw failure('ENOENT', from);
+  expectFolder(posix.dirname(to));
+  if (Platform.OS === 'ios' && isPresent(to)) throw failure('EEXIST', to);
+  if (isStopped()) throw failure('EIO', to);
+  state.files.set(to, state.files.get(from));
+  state.files.delete(from);
+}
+
+export async function unlink(path) {
+  if (!isPresent(path)) throw failure('ENOENT', path);
+  if (isStopped()) throw failure('EIO', path);
+  for (const entries of [state.files, state.folders]) {
+    for (const each of entries.keys()) {
+      if (each === path || each.startsWith(`${path}/`)) entries.delete(each);
+    }
+  }
+}
+
+export const control = {
+  reset() {
+    Object.assign(state, fresh());
+  },
+  failReads(fails = true) {
+    state.failsReads = fails;
+  },
+  /** A full disk: each write leaves half a file and rejects. */
+  failWrites(fails = true) {
+    state.failsWrites = fails;
+  },
+  /** As if killed: after so many writes, moves and deletions, none succeeds. Infinity revives. */
+  stopAfter(changes) {
+    state.changesLeft = changes;
+  },
+  /** Every file's text, by its full path. */
+  files: () => Object.fromEntries([...state.files].map(([path, bytes]) => [path, `${bytes}`])),
+  setFile(path, text) {
+    mkdir(posix.dirname(path));
+    state.files.set(path, Buffer.from(text));
+  },
+  isExcludedFromBackup: (path) =>
+    [...state.excludedFromBackup].some((folder) => path.startsWith(`${folder}/`)),
+};
