@@ -5,4 +5,6 @@ module.exports = {
     // Must stay last.
     'react-native-worklets/plugin',
   ],
+  // Jest runs CommonJS, so `import()` becomes `require()` there.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
