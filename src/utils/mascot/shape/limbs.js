@@ -1,0 +1,245 @@
+import { rimPoint } from './ball';
+import { bothSides, curve, flower, heart, oval, place, sparkle, star, sweep } from './forms';
+import { LEAF, MOONLIGHT, ROSE } from './paints';
+
+/** @import { Look } from '../look' */
+/** @import { Ball, Joint, Puff } from './types' */
+/** @typedef {Pick<Puff, 'form' | 'colour' | 'lining'>} Piece Drawn upright from its root. */
+
+/**
+ * Fixes pieces to the body, each in front of the one before.
+ *
+ * @param {Piece[]} pieces
+ * @param {{ x: number, y: number, z: number, angle?: number, scale?: number, side?: number, joint?: Joint['name'] }} root
+ * @returns {Puff[]}
+ */
+export const attach = (pieces, { z, joint, ...root }) =>
+  pieces.map((piece, index) => {
+    const side = root.side ?? 1;
+    return {
+      ...piece,
+      form: place(piece.form, root),
+      z: z + index * 0.035,
+      joint: joint && { name: joint, side, x: root.x * side, y: root.y },
+    };
+  });
+
+/** @type {(look: Look) => { root: number, lean: number, pieces: Piece[] }} */
+function earOf({ ears, colours }) {
+  const colour = ears.marked ? colours.marking : colours.coat;
+  const lined = { colour, lining: ears.marked ? colours.cream : ROSE };
+  const frill = curve([0, -0.04, 0.035], [0, 0.08, 0.085], [0, 0.15, 0.052]);
+
+  switch (ears.kind) {
+    case 'cat':
+      return {
+        root: 0.66,
+        lean: 0.5,
+        pieces: [{ ...lined, form: curve([0, -0.04, 0.16], [0, 0.08, 0.13], [0.01, 0.2, 0.035]) }],
+      };
+    case 'fox':
+      return {
+        root: 0.8,
+        lean: 0.72,
+        pieces: [
+          { ...lined, form: curve([0, -0.01, 0.16], [0.02, 0.14, 0.18], [-0.02, 0.32, 0.025]) },
+        ],
+      };
+    case 'rabbit':
+      return {
+        root: 0.48,
+        lean: 0.26,
+        pieces: [
+          { ...lined, form: curve([0, -0.05, 0.06], [-0.01, 0.14, 0.135], [0.02, 0.27, 0.08]) },
+        ],
+      };
+    case 'bear':
+      return {
+        root: 0.76,
+        lean: 0.72,
+        pieces: [{ ...lined, form: place(oval(0.155, 0.15, 32), { y: 0.06 }) }],
+      };
+    case 'lop':
+      return {
+        root: 0.85,
+        lean: 1.57,
+        pieces: [
+          {
+            colour: colours.marking,
+            form: curve([0, -0.06, 0.07], [0, 0.2, 0.1], [0.27, 0.2, 0.115], 12),
+          },
+        ],
+      };
+    case 'frills':
+      return {
+        root: 1.08,
+        lean: 1.05,
+        pieces: [-0.75, 0.75, 0].map((angle) => ({
+          colour: colours.marking,
+          form: place(frill, { angle, x: -angle * 0.07, scale: angle ? 1 : 1.2 }),
+        })),
+      };
+    case 'horns':
+      return {
+        root: 0.62,
+        lean: 0.62,
+        pieces: [
+          {
+            ...lined,
+            form: place(curve([0, 0, 0.05], [0, 0.1, 0.11], [0, 0.2, 0.035]), {
+              x: 0.17,
+              y: -0.07,
+              angle: -0.75,
+            }),
+          },
+          {
+            colour: MOONLIGHT,
+            form: curve([0, -0.03, 0.085], [0.03, 0.11, 0.075], [-0.06, 0.19, 0.028]),
+          },
+        ],
+      };
+  }
+}
+
+/** @type {(look: Look, head: Ball, scale: number) => Puff[]} */
+export function earPuffs(look, head, scale) {
+  const { root, lean, pieces } = earOf(look);
+  const { spread, size } = look.ears;
+  const [x, y] = rimPoint(head, root + spread);
+  return bothSides((side) =>
+    attach(pieces, {
+      x,
+      y,
+      z: -0.15,
+      angle: -lean - spread,
+      scale: scale * size,
+      side,
+      joint: 'ears',
+    }),
+  );
+}
+
+/** @type {(look: Look) => Piece[]} */
+function crestOf({ crest, colours }) {
+  const { accent, marking } = colours;
+  const stalk = {
+    colour: colours.coat,
+    form: curve([0, -0.03, 0.026], [-0.02, 0.07, 0.016], [0.02, 0.15, 0.016], 4),
+  };
+  const leaf = curve([0, 0, 0.016], [0.005, 0.08, 0.095], [0, 0.17, 0.016]);
+  const top = { x: 0.03, y: 0.19, angle: -0.2 };
+
+  switch (crest.kind) {
+    case 'lamp':
+      return [stalk, { colour: accent, lining: MOONLIGHT, form: place(oval(0.078), top) }];
+    case 'sparkle':
+      return [stalk, { colour: MOONLIGHT, form: place(sparkle(0.125), top) }];
+    case 'heart':
+      return [stalk, { colour: accent, form: place(heart(0.095), top) }];
+    case 'sprout':
+      return [
+        { ...stalk, colour: LEAF, form: place(stalk.form, { stretch: 0.7 }) },
+        { colour: LEAF, form: place(leaf, { x: 0.015, y: 0.1, angle: 1, scale: 0.85 }) },
+        { colour: LEAF, form: place(leaf, { x: 0.015, y: 0.1, angle: -0.85, scale: 1.05 }) },
+      ];
+    case 'curl':
+      return [{ colour: marking, form: spiral(0.1, 0.05) }];
+    case 'tuft':
+      return [0.7, -0.7, 0].map((angle) => ({
+        colour: angle ? marking : accent,
+        form: place(curve([0, -0.03, 0.02], [0, 0.06, 0.04], [0.01, 0.14, 0.052], 4), {
+          angle,
+          scale: angle ? 0.85 : 1.1,
+        }),
+      }));
+  }
+}
+
+/** @type {(radius: number, thickness: number) => Puff['form']} Rises from the root and curls in. */
+const spiral = (radius, thickness) =>
+  sweep((along) => {
+    const angle = 3.9 - along * 5.4;
+    const reach = radius * (1.25 - 0.8 * along);
+    return [
+      radius * 0.9 + reach * Math.cos(angle),
+      radius * 0.75 + reach * Math.sin(angle),
+      thickness * (1 - 0.52 * along),
+    ];
+  }, 20);
+
+/** @type {(look: Look, head: Ball, scale: number) => Puff[]} */
+export function crestPuffs(look, head, scale) {
+  const [x, y] = rimPoint(head, 0);
+  const { side, crest } = look;
+  return attach(crestOf(look), { x, y, z: -0.12, angle: crest.lean, scale, side, joint: 'crest' });
+}
+
+/** @type {(look: Look) => Piece[]} */
+function tailOf({ tail, colours }) {
+  switch (tail) {
+    case 'puff':
+      return [{ colour: colours.cream, form: place(flower(0.135, 7, 0.16), { x: 0.07, y: 0.02 }) }];
+    case 'plume':
+      return [
+        {
+          colour: colours.marking,
+          form: curve([-0.04, -0.02, 0.04], [0.2, -0.02, 0.2], [0.2, 0.25, 0.022], 14),
+        },
+      ];
+    case 'curl':
+      return [
+        { colour: colours.marking, form: place(spiral(0.105, 0.055), { angle: -0.5, y: 0.01 }) },
+      ];
+    case 'comet':
+      return [
+        {
+          colour: colours.coat,
+          form: curve([-0.04, -0.02, 0.04], [0.16, -0.04, 0.03], [0.18, 0.13, 0.022]),
+        },
+        {
+          colour: colours.accent,
+          form: place(star(0.115, 5, 0.42), { x: 0.18, y: 0.16, angle: -0.2 }),
+        },
+      ];
+  }
+}
+
+/** @type {(look: Look, body: Ball, scale: number) => Puff[]} */
+export function tailPuffs(look, body, scale) {
+  const [x, y, z] = rimPoint(body, 2.1);
+  return attach(tailOf(look), {
+    x: x - 0.02,
+    y,
+    z: z - 0.2,
+    scale,
+    side: look.side,
+    joint: 'tail',
+  });
+}
+
+/** @type {(look: Look, root: { x: number, y: number, z: number, angle: number }) => Puff[]} */
+export const armPuffs = ({ colours }, root) =>
+  bothSides((side) =>
+    attach(
+      [
+        {
+          colour: colours.coat,
+          form: curve([0, -0.02, 0.07], [0, 0.06, 0.078], [0, 0.13, 0.066], 4),
+        },
+      ],
+      {
+        ...root,
+        side,
+        joint: 'arms',
+      },
+    ),
+  );
+
+/** @type {(look: Look, root: { x: number, y: number, z: number, scale: number }) => Puff[]} */
+export const footPuffs = ({ colours, ears }, root) =>
+  bothSides((side) =>
+    attach([{ colour: ears.marked ? colours.marking : colours.coat, form: oval(0.125, 0.082) }], {
+      ...root,
+      side,
+    }),
+  );
