@@ -1,0 +1,65 @@
+import { HOUR, instantOf, localDate, localTime, monthOf, utcMonth } from '../dates';
+
+export const KINDS = /** @type {const} */ ([
+  'release',
+  'event_application',
+  'broadcast',
+  'birthday',
+  'other',
+]);
+
+/** @typedef {(typeof KINDS)[number]} Kind */
+
+/**
+ * @typedef {object} Timing
+ * @property {string} date
+ * @property {string} [time] Up to `29:59` for an official entry.
+ * @property {number} [utcOffset] Minutes east of UTC. Without it, the time is the fan's own.
+ */
+
+/**
+ * @typedef {object} EntryDetails
+ * @property {string} id Begins with its source, so the two kinds never collide.
+ * @property {'official' | 'user'} source
+ * @property {string} title
+ * @property {string} [note]
+ * @property {string} colorHex
+ * @property {Kind} kind
+ * @property {string[]} talentIds
+ *
+ * @typedef {EntryDetails & Timing} Entry
+ */
+
+/** @type {(source: Entry['source'], id: string) => string} */
+export const entryId = (source, id) => `${source}:${id}`;
+
+/**
+ * The instant that alarms count back from.
+ *
+ * @param {Timing} timing
+ */
+export const startOf = ({ date, time, utcOffset }) =>
+  time ? instantOf(date, time, utcOffset) : instantOf(date, '09:00');
+
+/**
+ * The day and time on the fan's own clock.
+ *
+ * @param {Timing} timing
+ * @returns {{date: string, time?: string}}
+ */
+export function localSlot(timing) {
+  if (!timing.time) return { date: timing.date };
+  const start = startOf(timing);
+  return { date: localDate(start), time: localTime(start) };
+}
+
+/**
+ * Every month in which a fan somewhere on Earth could see the entry.
+ *
+ * @param {Timing} timing
+ */
+export function possibleMonths({ date, time, utcOffset }) {
+  if (!time) return [monthOf(date)];
+  const start = instantOf(date, time, utcOffset ?? 0);
+  return [...new Set([utcMonth(start - 12 * HOUR), utcMonth(start + 14 * HOUR)])];
+}

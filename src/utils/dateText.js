@@ -1,0 +1,32 @@
+import moment from 'moment';
+import { localDate, localTime, twoDigits, weekdayOf } from './dates';
+
+export const WEEKDAYS = moment.weekdays();
+export const MONTHS = moment.months();
+
+/** @param {string} month */
+export const monthText = (month) => `${MONTHS[Number(month.slice(5, 7)) - 1]} ${month.slice(0, 4)}`;
+
+/**
+ * "Monday 15 March 2027". Joined by hand because the grid needs one for every day.
+ *
+ * @param {string} date
+ */
+export const longDate = (date) =>
+  `${WEEKDAYS[weekdayOf(date)]} ${Number(date.slice(8))} ${monthText(date)}`;
+
+/** @type {(slot: {date: string, time?: string}) => string} "Mon 15 Mar 2027, 09:00" */
+export function shortDate({ date, time }) {
+  const day = moment.utc(date, 'YYYY-MM-DD').format('ddd D MMM YYYY');
+  return time ? `${day}, ${time}` : day;
+}
+
+/** @param {number} instant */
+export const instantText = (instant) =>
+  shortDate({ date: localDate(instant), time: localTime(instant) });
+
+/** @param {number} minutes East of UTC. */
+export function utcOffsetText(minutes) {
+  const size = Math.abs(minutes);
+  return `UTC${minutes < 0 ? '−' : '+'}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
+}
