@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+import { ContentError } from './ContentError';
+import * as field from './fields';
+import { isUsableTalent } from './records';
+
+const LISTS = ['talents', 'units', 'stories', 'songs', 'officialEntries'];
+
+const list = v.array(v.unknown());
+
+const manifestSchema = v.object({
+  contentVersion: field.wholeNumber,
+  utcOffset: v.optional(v.unknown()),
+  talents: list,
+  units: list,
+  stories: list,
+  songs: list,
+  officialEntries: list,
+});
+
+/** @typedef {v.InferOutput<typeof manifestSchema>} Manifest Its records are still unread. */
+
+/** @param {string} body */
+function parseJson(body) {
+  // trim() also removes a byte-order mark.
+  const json = body.trim();
+  if (json.startsWith('<')) {
+    throw new ContentError('A web page came instead. This network may need you to sign in.');
+  }
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new ContentError('The download was cut off or damaged.');
+  }
+}
+
+/**
+ * @param {string} body
+ * @returns {Manifest}
+ * @throws {ContentError} When the body is not a manifest.
+ */
+export function parseManifest(body) {
+  const result = v.safeParse(manifestSchema, parseJson(body), { abortEarly: true });
+  if (result.success) {
+    if (result.output.talents.some(isUsableTalent)) return result.output;
+    throw new ContentError('The published content has no usable talent.');
+  }
+  const key = v.getDotPath(result.issues[0]) ?? 'contentVersion';
+  throw new ContentError(
+    `The published content has no ${key} ${LISTS.includes(key) ? 'list' : 'number'}.`,
+  );
+}

@@ -1,0 +1,139 @@
+import * as v from 'valibot';
+import { entryId } from '../utils/calendar/entry';
+import { colourFromId } from '../utils/colour';
+import * as field from './fields';
+
+/** @import {Entry, Kind} from '../utils/calendar/entry' */
+/** @import {Roster, Talent} from '../utils/roster' */
+/** @import {Manifest} from './manifest' */
+
+/** @typedef {Roster & {entries: Entry[]}} Catalogue */
+
+/** @type {Record<Kind, string>} For entries published without a colour. */
+const KIND_COLOURS = {
+  release: '#3D8BFF',
+  event_application: '#F2385A',
+  broadcast: '#14B88A',
+  birthday: '#FFB020',
+  other: '#8E86A8',
+};
+
+const withId = v.object({ id: field.text });
+
+const unitSchema = v.object({
+  ...withId.entries,
+  name: field.text,
+  seriesName: field.minor(field.text),
+  order: field.minor(field.wholeNumber),
+});
+
+const talentSchema = v.object({
+  ...withId.entries,
+  name: field.text,
+  unitId: field.minor(field.text),
+  colorHex: field.minor(field.colour),
+});
+
+const entrySchema = v.object({
+  ...withId.entries,
+  title: field.text,
+  date: field.date,
+  time: field.optional(field.time),
+  utcOffset: v.optional(v.unknown()),
+  note: field.minor(field.text),
+  colorHex: field.minor(field.colour),
+  kind: field.kind,
+  talentIds: field.idList,
+});
+
+const offsetSchema = field.optional(field.utcOffset);
+
+/**
+ * @template {v.GenericSchema} Schema
+ * @param {Schema} schema
+ * @param {unknown} value
+ * @returns {v.InferOutput<Schema> | null}
+ */
+function read(schema, value) {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  return result.success ? result.output : null;
+}
+
+/** @param {unknown} record */
+export const isUsableTalent = (record) => v.is(talentSchema, record);
+
+/** @type {(record: unknown, lastGood?: Talent) => Talent | null} */
+function readTalent(record, lastGood) {
+  const talent = read(talentSchema, record);
+  if (!talent) return null;
+  const mistyped = !talent.colorHex && !field.isBlank(Object(record).colorHex);
+  const colorHex = mistyped ? lastGood?.colorHex : talent.colorHex;
+  return { ...talent, colorHex: colorHex ?? colourFromId(talent.id) };
+}
+
+/** @type {(record: unknown, agencyOffset: unknown) => Entry | null} */
+function readEntry(record, agencyOffset) {
+  const entry = read(entrySchema, record);
+  if (!entry) return null;
+  const offset = field.isBlank(entry.utcOffset) ? agencyOffset : entry.utcOffset;
+  const utcOffset = entry.time ? read(offsetSchema, offset) : undefined;
+  // Guessing at an unreadable offset would ring alarms at the wrong hour.
+  if (utcOffset === null) return null;
+  return {
+    ...entry,
+    id: entryId('official', entry.id),
+    source: 'official',
+    utcOffset,
+    colorHex: entry.colorHex ?? KIND_COLOURS[entry.kind],
+  };
+}
+
+/**
+ * Reads a list so that a bad record never looks like a removal.
+ *
+ * @template {{id: string}} T
+ * @param {unknown[]} records
+ * @param {T[]} previous
+ * @param {(record: unknown, lastGood?: T) => T | null} readRecord
+ * @param {(id: string) => string} [toId]
+ * @returns {T[]}
+ */
+function readList(records, previous, readRecord, toId = (id) => id) {
+  const lastGood = new Map(previous.map((record) => [record.id, record]));
+  /** @type {Map<string, T>} */
+  const kept = new Map();
+  let everyIdIsReadable = true;
+  for (const record of records) {
+    const identified = read(withId, record);
+    if (!identified) {
+      everyIdIsReadable = false;
+      continue;
+    }
+    const id = toId(identified.id);
+    if (kept.has(id)) continue;
+    const usable = readRecord(record, lastGood.get(id)) ?? lastGood.get(id);
+    if (usable) kept.set(id, usable);
+  }
+  if (!everyIdIsReadable) {
+    for (const [id, record] of lastGood) if (!kept.has(id)) kept.set(id, record);
+  }
+  return [...kept.values()];
+}
+
+/**
+ * @param {Manifest} manifest
+ * @param {Catalogue} previous The last good copy of each record.
+ * @returns {Catalogue}
+ */
+export function readCatalogue(manifest, previous) {
+  return {
+    talents: readList(manifest.talents, previous.talents, readTalent),
+    units: readList(manifest.units, previous.units, (record) => read(unitSchema, record)),
+    entries: readList(
+      manifest.officialEntries,
+      previous.entries,
+      (record) => readEntry(record, manifest.utcOffset),
+      (id) => entryId('official', id),
+    ),
+  };
+}
