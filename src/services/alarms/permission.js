@@ -1,0 +1,18 @@
+import { alarmHealthChanged } from '../store/deviceSlice';
+import { fanActions } from '../store/fanSlice';
+
+/** @import {Thunk} from '../store/createStore' */
+
+/** @type {() => Thunk} Shows the system's prompt if it is needed. */
+export const turnOnNotifications =
+  () =>
+  async (dispatch, _getState, { platform }) => {
+    dispatch(fanActions.notificationsSwitched(true));
+    dispatch(alarmHealthChanged({ permission: await platform.notifications.requestPermission() }));
+  };
+
+/** @type {(page: 'openSettings' | 'openPunctualitySettings') => Thunk} */
+export const openSystemSettings =
+  (page) =>
+  async (_dispatch, _getState, { platform }) =>
+    platform.notifications[page]?.();

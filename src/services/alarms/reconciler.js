@@ -1,0 +1,109 @@
+// The only code that schedules or cancels a notification.
+import { dueAlarms } from '../../utils/calendar/alarms';
+import { planNotifications } from '../../utils/calendar/plan';
+import { alarmHealthChanged } from '../store/deviceSlice';
+import { selectAlarms, selectCanRing } from '../store/selectors';
+
+/** @import {Notifications, PlannedNotification} from '../platform/types' */
+/** @import {State, Store} from '../store/createStore' */
+
+/** @param {State} state */
+const inputsOf = ({ fan, device }) => [
+  fan.alarms,
+  fan.entries,
+  fan.watched,
+  fan.profile,
+  device.now,
+  device.alarmHealth.permission,
+];
+
+/**
+ * Makes the OS hold the notifications that the fan's alarms call for, now and after every change.
+ *
+ * @param {Store} store
+ * @param {Notifications} notifications
+ * @returns {() => void} Stops it.
+ */
+export function startReconciler(store, notifications) {
+  /**
+   * What this run has handed over, by id. It starts empty because the library can list alarms
+   * that the OS has dropped, so each is created again at launch.
+   *
+   * @type {Map<string, string>}
+   */
+  const handedOver = new Map();
+  /** @type {number | undefined} Tells one fan from the next, should a Reset pass unseen. */
+  let fanSeed = store.getState().fan.profile?.installSeed;
+  /** @type {unknown[]} */
+  let inputs = [];
+  let running = false;
+  let stopped = false;
+
+  /** @type {(wanted: PlannedNotification, form: string) => Promise<void>} */
+  async function handOver(wanted, form) {
+    try {
+      await notifications.schedule(wanted);
+      handedOver.set(wanted.id, form);
+    } catch (error) {
+      // One that came due a moment ago shows as a badge instead.
+      if (wanted.fireAt > Date.now()) throw error;
+    }
+  }
+
+  async function reconcile() {
+    const [permission, punctual] = await Promise.all([
+      notifications.getPermission(),
+      notifications.isPunctual(),
+    ]);
+    store.dispatch(alarmHealthChanged({ permission, punctual }));
+
+    const seed = store.getState().fan.profile?.installSeed;
+    if (seed === undefined || (fanSeed !== undefined && seed !== fanSeed)) {
+      await notifications.cancelAll();
+    }
+    fanSeed = seed;
+
+    const pending = new Set(await notifications.pendingIds());
+    const state = store.getState();
+    const now = Date.now();
+    const alarms = selectCanRing(state) ? selectAlarms(state) : [];
+    const plan = planNotifications(alarms, now);
+    // A due alarm that is still pending is running late, and is left to ring.
+    const keep = new Set([...plan, ...dueAlarms(alarms, now)].map(({ id }) => id));
+
+    const cancellations = await Promise.allSettled(
+      [...pending].filter((id) => !keep.has(id)).map((id) => notifications.cancel(id)),
+    );
+    const schedules = await Promise.allSettled(
+      plan.map((wanted) => {
+        // Gaining the right to exact alarms doesn't upgrade those already set.
+        const form = JSON.stringify([wanted, punctual]);
+        const isCurrent = pending.has(wanted.id) && handedOver.get(wanted.id) === form;
+        return isCurrent ? undefined : handOver(wanted, form);
+      }),
+    );
+    return [...cancellations, ...schedules].every(({ status }) => status === 'fulfilled');
+  }
+
+  const hasChanged = () => inputsOf(store.getState()).some((input, at) => input !== inputs[at]);
+
+  async function catchUp() {
+    if (running) return;
+    running = true;
+    while (!stopped && hasChanged()) {
+      inputs = inputsOf(store.getState());
+      const succeeded = await reconcile().catch(() => false);
+      store.dispatch(alarmHealthChanged({ failed: !succeeded }));
+    }
+    running = false;
+  }
+
+  const { ringsWhenClosed, openSettings } = notifications;
+  store.dispatch(alarmHealthChanged({ ringsWhenClosed, canOpenSettings: openSettings !== null }));
+  const unsubscribe = store.subscribe(catchUp);
+  catchUp();
+  return () => {
+    stopped = true;
+    unsubscribe();
+  };
+}

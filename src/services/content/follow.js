@@ -1,0 +1,48 @@
+import { possibleMonths } from '../../utils/calendar/entry';
+import { contentActions } from '../store/contentSlice';
+import { fanActions } from '../store/fanSlice';
+import { ROSTER } from './cache';
+
+/** @import {Entry} from '../../utils/calendar/entry' */
+/** @import {Roster} from '../../utils/roster' */
+/** @import {Thunk} from '../store/createStore' */
+/** @import {ContentCache, Head} from './cache' */
+
+/**
+ * Looks where the entries were, and through the other months only if one has left.
+ *
+ * @type {(cache: ContentCache, head: Head, watched: Entry[]) => Promise<[string, Entry | null][]>}
+ */
+async function findLatest(cache, head, watched) {
+  /** @param {string[]} months */
+  const search = async (months) =>
+    new Map((await cache.readEntries(head, months)).map((entry) => [entry.id, entry]));
+  const nearby = await search(watched.flatMap(possibleMonths));
+  const found = watched.every(({ id }) => nearby.has(id)) ? nearby : await search(head.months);
+  return watched.map(({ id }) => [id, found.get(id) ?? null]);
+}
+
+/** @type {() => Thunk} Brings the favourite and the alarmed entries in line with the cache. */
+export const followContent =
+  () =>
+  (dispatch, getState, { platform, cache }) =>
+    platform.tabs.exclusively('content', async () => {
+      const { profile, watched, checkedContent } = getState().fan;
+      const head = await cache.readHead();
+      if (!head || !profile || checkedContent === head.revision) return;
+      try {
+        const { talents } = /** @type {Roster} */ (await cache.readPart(head, ROSTER));
+        const talentId = profile.favoriteTalentId;
+        dispatch(
+          fanActions.contentFollowed({
+            revision: head.revision,
+            favourite: [talentId, talents.find(({ id }) => id === talentId) ?? null],
+            entries: await findLatest(cache, head, watched),
+            now: Date.now(),
+          }),
+        );
+      } catch {
+        // An unreadable part says nothing about what was removed. The next sync replaces it.
+        dispatch(contentActions.damageFound());
+      }
+    });

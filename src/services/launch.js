@@ -1,0 +1,41 @@
+import { createContentCache } from './content/cache';
+import { NewerDataError } from './saving/rows';
+import { createSaver } from './saving/saver';
+import { NO_CONTENT } from './store/contentSlice';
+import { createStore } from './store/createStore';
+import { deviceAt } from './store/deviceSlice';
+import { fanActions } from './store/fanSlice';
+
+/**
+ * @typedef {object} Unopened The fan's data is there but can't be used. It has not been touched.
+ * @property {'newer' | 'unreadable'} problem
+ * @property {() => Promise<void>} erase
+ *
+ * @typedef {{store: import('./store/createStore').Store} | Unopened} Launch
+ */
+
+/**
+ * Reads the fan's data and the cache's head, and nothing of the catalogue.
+ *
+ * @param {import('./platform/types').Platform} platform
+ * @returns {Promise<Launch>}
+ */
+export async function launch(platform) {
+  const saver = createSaver(platform);
+  const cache = createContentCache(platform);
+  const headRead = cache.readHead();
+  let fan;
+  try {
+    fan = await saver.load();
+  } catch (error) {
+    return {
+      problem: error instanceof NewerDataError ? 'newer' : 'unreadable',
+      erase: saver.erase,
+    };
+  }
+  const content = { ...NO_CONTENT, head: await headRead };
+  const now = Date.now();
+  const store = createStore({ fan, content, device: deviceAt(now) }, { platform, saver, cache });
+  store.dispatch(fanActions.appOpened(now));
+  return { store };
+}

@@ -1,0 +1,14 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { contentSource } from './contentSource';
+import { files } from './files';
+import { notifications } from './notifications';
+import { tabs } from './tabs';
+
+/** @type {import('./types').Platform} */
+export const platform = {
+  storage: createAsyncStorage('fan'),
+  files,
+  notifications,
+  tabs,
+  contentSource,
+};

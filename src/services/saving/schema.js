@@ -1,0 +1,75 @@
+import * as v from 'valibot';
+import { ALARM_OFFSETS } from '../../utils/calendar/alarms';
+import { KINDS } from '../../utils/calendar/entry';
+import { isRealDate } from '../../utils/dates';
+import { STAGES, TRAITS } from '../../utils/mascot/growth';
+
+const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const stat = v.pipe(count, v.maxValue(100));
+const instant = v.number();
+const colour = v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/i));
+const date = v.pipe(v.string(), v.check(isRealDate));
+
+const timing = v.object({
+  date,
+  time: v.optional(v.pipe(v.string(), v.regex(/^[0-2]\d:[0-5]\d$/))),
+  utcOffset: v.optional(v.number()),
+});
+
+const entry = v.object({
+  id: v.string(),
+  source: v.picklist(['official', 'user']),
+  title: v.string(),
+  ...timing.entries,
+  note: v.optional(v.string()),
+  colorHex: colour,
+  kind: v.picklist(KINDS),
+  talentIds: v.array(v.string()),
+});
+
+export const fanSchema = v.object({
+  profile: v.object({
+    favoriteTalentId: v.string(),
+    // Copied from the catalogue, so that Home needs none of it.
+    favoriteName: v.string(),
+    themeColorHex: colour,
+    favoriteRemoved: v.boolean(),
+    notificationsEnabled: v.boolean(),
+    onlyFavoriteUnit: v.boolean(),
+    installSeed: count,
+    createdAt: instant,
+  }),
+  mascot: v.object({
+    name: v.string(),
+    seed: count,
+    xp: count,
+    mood: stat,
+    hunger: stat,
+    traits: v.object(v.entriesFromList(TRAITS, count)),
+    grownWith: v.pipe(v.array(v.picklist(TRAITS)), v.maxLength(STAGES.length - 1)),
+    celebrated: count,
+    lastTickAt: instant,
+    lastCountedOpenAt: v.nullable(instant),
+    pats: v.object({ date, count }),
+  }),
+  entries: v.array(entry),
+  watched: v.array(entry),
+  alarms: v.array(
+    v.object({ entryId: v.string(), offsetMinutes: v.picklist(ALARM_OFFSETS), seen: v.boolean() }),
+  ),
+  notices: v.array(
+    v.object({
+      id: v.string(),
+      entryId: v.string(),
+      title: v.string(),
+      from: timing,
+      to: v.nullable(timing),
+      alarmPassed: v.boolean(),
+    }),
+  ),
+  // The revision of the cache that the favourite and the watched entries were last compared with.
+  checkedContent: v.nullable(v.string()),
+});
+
+/** @typedef {v.InferOutput<typeof fanSchema>} Fan Someone who has finished onboarding. */
+/** @typedef {Fan | (Omit<Fan, 'profile' | 'mascot'> & {profile: null, mascot: null})} FanData */

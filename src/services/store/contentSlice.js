@@ -1,0 +1,61 @@
+// The agency's content: a cache that can always be fetched again.
+import { createSlice } from '@reduxjs/toolkit';
+
+/** @import {PayloadAction} from '@reduxjs/toolkit' */
+/** @import {Head} from '../content/cache' */
+
+/**
+ * @typedef {object} ContentState
+ * @property {Head | null} head
+ * @property {Record<string, {revision: string, value: unknown}>} parts Those a screen asked for.
+ * @property {boolean} damaged Whether a part could not be read.
+ * @property {number | null} progress From 0 to 1 during a sync.
+ * @property {{at: number, failure: string | null} | null} lastCheck
+ */
+
+/** @type {ContentState} */
+export const NO_CONTENT = {
+  head: null,
+  parts: {},
+  damaged: false,
+  progress: null,
+  lastCheck: null,
+};
+
+const slice = createSlice({
+  name: 'content',
+  initialState: NO_CONTENT,
+  reducers: {
+    headRead(content, /** @type {PayloadAction<Head | null>} */ { payload: head }) {
+      if (head?.revision === content.head?.revision) return;
+      content.head = head;
+      content.damaged = false;
+    },
+    partLoaded(
+      content,
+      /** @type {PayloadAction<{name: string, revision: string, value: object}>} */ {
+        payload: { name, revision, value },
+      },
+    ) {
+      // Immer stops at a frozen object, which saves walking thousands of records.
+      if (revision === content.head?.revision) {
+        content.parts[name] = { revision, value: Object.freeze(value) };
+      }
+    },
+    damageFound(content) {
+      content.damaged = true;
+    },
+    syncProgressed(content, /** @type {PayloadAction<number>} */ { payload }) {
+      content.progress = payload;
+    },
+    syncEnded(
+      content,
+      /** @type {PayloadAction<NonNullable<ContentState['lastCheck']>>} */ { payload },
+    ) {
+      content.progress = null;
+      content.lastCheck = payload;
+    },
+  },
+});
+
+export const { actions: contentActions, reducer: contentReducer } = slice;

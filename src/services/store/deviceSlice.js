@@ -1,0 +1,55 @@
+// What is true only while the app runs. None of it is saved.
+import { createSlice } from '@reduxjs/toolkit';
+
+/** @import {PayloadAction} from '@reduxjs/toolkit' */
+
+/**
+ * @typedef {object} AlarmHealth
+ * @property {import('../platform/types').Permission | null} permission Null until first checked.
+ * @property {boolean} punctual
+ * @property {boolean} ringsWhenClosed
+ * @property {boolean} canOpenSettings
+ * @property {boolean} failed Whether the OS refused to take or drop an alarm.
+ *
+ * @typedef {object} DeviceState
+ * @property {number} launchedAt
+ * @property {number} now Moves on each minute and on return to the foreground.
+ * @property {boolean} inForeground
+ * @property {boolean} saveFailed
+ * @property {AlarmHealth} alarmHealth
+ * @property {string | null} previewColour A favourite being tried on.
+ * @property {string | null} requestedEntryId An entry that a notification asked to open.
+ */
+
+/** @type {(now: number) => DeviceState} */
+export const deviceAt = (now) => ({
+  launchedAt: now,
+  now,
+  inForeground: true,
+  saveFailed: false,
+  alarmHealth: {
+    permission: null,
+    punctual: true,
+    ringsWhenClosed: true,
+    canOpenSettings: false,
+    failed: false,
+  },
+  previewColour: null,
+  requestedEntryId: null,
+});
+
+const slice = createSlice({
+  name: 'device',
+  initialState: deviceAt(0),
+  reducers: {
+    deviceChanged(device, /** @type {PayloadAction<Partial<DeviceState>>} */ { payload }) {
+      Object.assign(device, payload);
+    },
+    alarmHealthChanged(device, /** @type {PayloadAction<Partial<AlarmHealth>>} */ { payload }) {
+      Object.assign(device.alarmHealth, payload);
+    },
+  },
+});
+
+export const { deviceChanged, alarmHealthChanged } = slice.actions;
+export const deviceReducer = slice.reducer;

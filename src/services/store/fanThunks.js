@@ -1,0 +1,26 @@
+import { deviceChanged } from './deviceSlice';
+import { fanActions } from './fanSlice';
+import { selectDueAlarms } from './selectors';
+
+/** @import {Thunk} from './createStore' */
+
+/** @type {(entryId: string) => Thunk<void>} Clears the badge that an entry's alarms raised. */
+export const acknowledgeAlarms = (entryId) => (dispatch, getState) => {
+  dispatch(deviceChanged({ now: Date.now() }));
+  const offsets = selectDueAlarms(getState())
+    .filter((alarm) => alarm.entryId === entryId)
+    .map((alarm) => alarm.offsetMinutes);
+  if (offsets.length > 0) dispatch(fanActions.alarmsSeen({ entryId, offsets }));
+};
+
+/** @type {() => Thunk} Ends when what has changed is written, or the failure is on show. */
+export const saveNow =
+  () =>
+  (_dispatch, _getState, { saver }) =>
+    saver.save();
+
+/** @type {() => Thunk} */
+export const resetFan =
+  () =>
+  (_dispatch, _getState, { saver }) =>
+    saver.erase();

@@ -1,0 +1,51 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { dueAlarms, timeAlarms, upcomingAlarms } from '../../utils/calendar/alarms';
+import { localDate } from '../../utils/dates';
+import { AGENCY_COLOUR } from '../../utils/palette';
+
+/** @import {State} from './createStore' */
+
+/** @param {State} state */
+export const selectNow = (state) => state.device.now;
+
+/** @param {State} state */
+export const selectToday = (state) => localDate(state.device.now);
+
+/** @param {State} state */
+export const selectThemeColour = ({ device, fan }) =>
+  device.previewColour ?? fan.profile?.themeColorHex ?? AGENCY_COLOUR;
+
+/** Changes when the fan travels, so that whatever was worked out in local time is worked out again. */
+export const selectZone = (/** @type {State} */ state) =>
+  new Date(state.device.now).getTimezoneOffset();
+
+/**
+ * An entry that is kept with the fan's data: one of their own, or an official one with an alarm.
+ *
+ * @param {State} state
+ * @param {string | null} entryId
+ */
+export const selectKeptEntry = ({ fan }, entryId) =>
+  fan.entries.find(({ id }) => id === entryId) ?? fan.watched.find(({ id }) => id === entryId);
+
+export const selectAlarms = createSelector(
+  [
+    (/** @type {State} */ state) => state.fan.alarms,
+    (/** @type {State} */ state) => state.fan.entries,
+    (/** @type {State} */ state) => state.fan.watched,
+    selectNow,
+  ],
+  (alarms, entries, watched) => timeAlarms(alarms, [...entries, ...watched]),
+  // The default cache would keep a result for every minute.
+  { memoize: lruMemoize },
+);
+
+export const selectDueAlarms = createSelector([selectAlarms, selectNow], dueAlarms);
+
+/** @param {State} state */
+export const selectUpcomingAlarmCount = (state) =>
+  upcomingAlarms(selectAlarms(state), selectNow(state)).length;
+
+/** @param {State} state */
+export const selectCanRing = ({ fan, device }) =>
+  Boolean(fan.profile?.notificationsEnabled) && device.alarmHealth.permission === 'granted';
