@@ -48,7 +48,13 @@ export default [
     files: ['src/**/*.js', 'App.js', 'index.js', 'index.web.js'],
     ignores: ['**/*.test.js'],
     languageOptions: {
-      globals: { ...globals['shared-node-browser'], process: 'readonly', require: 'readonly' },
+      globals: {
+        ...globals['shared-node-browser'],
+        process: 'readonly',
+        require: 'readonly',
+        requestAnimationFrame: 'readonly',
+        cancelAnimationFrame: 'readonly',
+      },
     },
     rules: {
       'no-restricted-imports': ['error', { paths: HEAVY_ROOTS }],

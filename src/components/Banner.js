@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { Button } from './Button';
+import { useCardStyle } from './Card';
+import { Text } from './Text';
+import { layout, radius, space } from './tokens';
+
+/**
+ * @typedef {object} BannerProps
+ * @property {import('./Button').Icon} icon
+ * @property {string} [title]
+ * @property {string} message
+ * @property {{label: string, onPress: () => void}[]} [actions]
+ * @property {boolean} [inset] For use inside a card or a sheet.
+ * @property {boolean} [urgent]
+ */
+
+/**
+ * Says what happened, and offers what can be done about it.
+ *
+ * @param {BannerProps} props
+ */
+export function Banner({ icon: Icon, title, message, actions = [], inset, urgent }) {
+  const theme = useTheme();
+  const cardStyle = useCardStyle();
+  return (
+    <View style={inset ? [styles.inset, { backgroundColor: theme.well }] : cardStyle}>
+      <View role={urgent ? 'alert' : 'status'} style={[layout.row, styles.top]}>
+        <Icon size={20} color={urgent ? theme.danger : theme.accent} style={styles.icon} />
+        <View style={[layout.rest, layout.tight]}>
+          {title && <Text variant="strong">{title}</Text>}
+          <Text variant="caption">{message}</Text>
+        </View>
+      </View>
+      {actions.length > 0 && (
+        <View style={layout.wrap}>
+          {actions.map((action, index) => (
+            <Button key={action.label} grow look={index === 0 ? 'filled' : 'soft'} {...action} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { borderRadius: radius.md, padding: space.md, gap: space.md },
+  top: { alignItems: 'flex-start' },
+  icon: { flexShrink: 0 },
+});

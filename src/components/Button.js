@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { layout, radius, space } from './tokens';
+
+/** @typedef {import('lucide-react-native').LucideIcon} Icon */
+
+/** @type {Record<'filled' | 'soft' | 'danger' | 'raised', {ground: 'fill' | 'well' | 'card', tone: import('./Text').Tone}>} */
+const LOOKS = {
+  filled: { ground: 'fill', tone: 'onFill' },
+  soft: { ground: 'well', tone: 'accent' },
+  danger: { ground: 'well', tone: 'danger' },
+  // For the coloured background, where a filled button would vanish.
+  raised: { ground: 'card', tone: 'accent' },
+};
+
+/**
+ * @typedef {object} ButtonProps
+ * @property {string} label
+ * @property {() => void} onPress
+ * @property {keyof typeof LOOKS} [look]
+ * @property {Icon} [icon]
+ * @property {boolean} [iconOnly] The label is then only spoken.
+ * @property {boolean} [disabled]
+ * @property {boolean} [grow] Shares the width of a row.
+ */
+
+/** @param {ButtonProps} props */
+export function Button({ label, onPress, look = 'filled', icon: Icon, iconOnly, disabled, grow }) {
+  const theme = useTheme();
+  const { ground, tone } = LOOKS[look];
+  return (
+    <Touchable
+      aria-label={iconOnly ? label : undefined}
+      onPress={onPress}
+      disabled={disabled}
+      style={[
+        layout.centre,
+        styles.button,
+        !iconOnly && styles.labelled,
+        grow && layout.grow,
+        disabled && styles.disabled,
+        { backgroundColor: theme[ground], borderColor: theme.hairline },
+        look === 'raised' && { boxShadow: `0 3px 10px ${theme.shadow}` },
+      ]}
+    >
+      {Icon && <Icon size={iconOnly ? 22 : 20} strokeWidth={2.4} color={theme[tone]} />}
+      {!iconOnly && (
+        <Text variant="strong" tone={tone} centred style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', gap: space.sm, borderRadius: radius.round, borderWidth: 1 },
+  labelled: { minHeight: 48, paddingHorizontal: 20, paddingVertical: space.sm, maxWidth: '100%' },
+  label: { flexShrink: 1 },
+  disabled: { opacity: 0.55 },
+});

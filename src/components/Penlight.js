@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { layout, radius } from './tokens';
+
+/**
+ * A talent's swatch: a penlight lit in their exact colour.
+ *
+ * @param {{colour: string, size?: number}} props
+ */
+export function Penlight({ colour, size = 60 }) {
+  const { outline, handle, hairline } = useTheme();
+  const unit = size / 60;
+  return (
+    <View
+      style={[
+        layout.centre,
+        styles.halo,
+        { width: size, height: size, backgroundColor: `${colour}47`, borderColor: hairline },
+      ]}
+    >
+      <View
+        style={[
+          styles.tube,
+          { width: 19 * unit, height: 42 * unit, backgroundColor: colour, borderColor: outline },
+        ]}
+      />
+      <View
+        style={[styles.handle, { width: 15 * unit, height: 19 * unit, backgroundColor: handle }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  halo: { borderRadius: radius.round, borderWidth: 1, transform: [{ rotate: '24deg' }] },
+  tube: {
+    borderWidth: 1,
+    borderRadius: 3,
+    borderTopLeftRadius: radius.sm,
+    borderTopRightRadius: radius.sm,
+  },
+  handle: { borderBottomLeftRadius: 5, borderBottomRightRadius: 5 },
+});

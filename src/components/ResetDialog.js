@@ -1,0 +1,21 @@
+import { useState } from 'react';
+import { Confirm } from './Confirm';
+import { Dialog } from './Dialog';
+import { ErrorText } from './ErrorText';
+
+/** @param {{reset: () => Promise<void>, onCancel: () => void}} props */
+export function ResetDialog({ reset, onCancel }) {
+  const [failed, setFailed] = useState(false);
+  return (
+    <Dialog label="Reset" onClose={onCancel}>
+      <Confirm
+        question="Reset everything?"
+        detail="Your mascot, your favourite, your own entries and all alarms will be deleted from this device. This can’t be undone."
+        confirmLabel="Reset"
+        onConfirm={() => reset().catch(() => setFailed(true))}
+        onCancel={onCancel}
+      />
+      {failed && <ErrorText>The device refused, so nothing was deleted. Try again.</ErrorText>}
+    </Dialog>
+  );
+}

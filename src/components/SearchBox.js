@@ -1,0 +1,45 @@
+import Search from 'lucide-react-native/icons/search';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { layout, radius, space, type } from './tokens';
+
+/** @param {{label: string, value: string, onChange: (value: string) => void}} props */
+export function SearchBox({ label, value, onChange }) {
+  const theme = useTheme();
+  return (
+    <View>
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={theme.muted}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        enterKeyHint="search"
+        style={[
+          type.body,
+          styles.input,
+          { color: theme.text, backgroundColor: theme.card, borderColor: theme.hairline },
+        ]}
+      />
+      <View style={[layout.decoration, styles.icon]}>
+        <Search size={20} color={theme.muted} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 48,
+    paddingLeft: 46,
+    paddingRight: space.lg,
+    borderRadius: radius.round,
+    borderWidth: 1,
+  },
+  icon: { justifyContent: 'center', paddingLeft: space.lg },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet, TextInput } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { countCharacters } from '../utils/typedText';
+import { Field } from './Field';
+import { space, type } from './tokens';
+
+/**
+ * It has no `maxLength`, which would cut an emoji in half. It counts instead.
+ *
+ * @param {import('react-native').TextInputProps & {
+ *   label: string,
+ *   value: string,
+ *   rule: import('../utils/typedText').TextRule,
+ *   error?: string,
+ * }} props
+ */
+export function TextField({ label, rule, error, ...props }) {
+  const theme = useTheme();
+  const count = countCharacters(props.value);
+  const hint = rule.optional && count === 0 ? 'Optional' : `${count}/${rule.max}`;
+  return (
+    <Field label={label} hint={hint} error={error}>
+      {({ aria, box }) => (
+        <TextInput
+          {...aria}
+          autoComplete="off"
+          placeholderTextColor={theme.muted}
+          style={[box, type.body, props.multiline && styles.multiline, { color: theme.text }]}
+          {...props}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 76, paddingVertical: space.md, textAlignVertical: 'top' },
+});

@@ -1,0 +1,52 @@
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const radius = { sm: 14, md: 20, lg: 28, round: 999 };
+
+/** The smallest side of anything that can be tapped. */
+export const TARGET = 44;
+export const COLUMN_WIDTH = 480;
+
+const inBrowser = Platform.OS === 'web';
+
+/** @param {number} points Phones scale text themselves; a browser scales only `rem`. */
+const scalable = (points) => /** @type {number} */ (inBrowser ? `${points / 16}rem` : points);
+
+/** @param {number} points A width that grows with the fan's text size, as far as the narrowest phone allows. */
+export const textWidth = (points) =>
+  /** @type {number} */ (
+    inBrowser ? `min(${scalable(points)}, 100%)` : Math.min(points * PixelRatio.getFontScale(), 288)
+  );
+
+/** @type {(size: number, lineHeight: number, fontWeight: '400' | '600') => import('react-native').TextStyle} */
+const font = (size, lineHeight, fontWeight) => ({
+  fontFamily: inBrowser ? 'Fredoka, system-ui, sans-serif' : 'Fredoka',
+  fontSize: scalable(size),
+  lineHeight: scalable(lineHeight),
+  fontWeight,
+});
+
+export const type = StyleSheet.create({
+  display: font(32, 38, '600'),
+  title: font(24, 30, '600'),
+  heading: font(19, 25, '600'),
+  strong: font(16, 22, '600'),
+  body: font(16, 22, '400'),
+  label: font(14, 19, '600'),
+  caption: font(14, 19, '400'),
+});
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  /** Takes the rest of a row, and lets long text wrap inside it. */
+  rest: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  stack: { gap: space.md },
+  tight: { gap: space.xs },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  gutter: { paddingHorizontal: space.lg },
+  decoration: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+});

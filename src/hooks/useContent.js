@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { ROSTER } from '../services/content/cache';
+import { loadPart } from '../services/content/parts';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+/** @import {Entry} from '../utils/calendar/entry' */
+/** @import {Roster} from '../utils/roster' */
+
+/** @type {Entry[]} */
+const NO_ENTRIES = [];
+
+/**
+ * Loads one part of the cache. After a sync the old part stays until the new one is read.
+ *
+ * @param {string | null} name
+ */
+function usePart(name) {
+  const dispatch = useAppDispatch();
+  const revision = useAppSelector(({ content }) => content.head?.revision);
+  useEffect(() => {
+    if (name) dispatch(loadPart(name));
+  }, [dispatch, name, revision]);
+  return useAppSelector(({ content }) => (name ? content.parts[name]?.value : undefined));
+}
+
+export const useRoster = () => /** @type {Roster | undefined} */ (usePart(ROSTER));
+
+/**
+ * @param {string} month
+ * @returns {Entry[] | undefined} A few may belong to the next or last month in this time zone.
+ */
+export function useOfficialEntries(month) {
+  const isEmpty = useAppSelector(({ content }) => content.head?.months.includes(month) === false);
+  const entries = /** @type {Entry[] | undefined} */ (usePart(isEmpty ? null : month));
+  return isEmpty ? NO_ENTRIES : entries;
+}
+
+/** Why a part that has not arrived will not, or null while it still may. */
+export const useContentFailure = () =>
+  useAppSelector(({ content: { head, damaged, progress, lastCheck } }) =>
+    (!head || damaged) && progress === null ? (lastCheck?.failure ?? null) : null,
+  );

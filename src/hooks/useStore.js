@@ -1,0 +1,17 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+/** @import {Fan} from '../services/saving/schema' */
+/** @import {State, Store} from '../services/store/createStore' */
+
+/** @type {() => Store['dispatch']} */
+export const useAppDispatch = useDispatch;
+
+/** @type {import('react-redux').TypedUseSelectorHook<State>} */
+export const useAppSelector = useSelector;
+
+/**
+ * Reads the fan's data on a screen that exists only after onboarding.
+ *
+ * @type {<T>(select: (fan: Fan) => T) => T}
+ */
+export const useFan = (select) => useAppSelector((state) => select(/** @type {Fan} */ (state.fan)));

@@ -1,0 +1,64 @@
+import { useEffect } from 'react';
+import { Provider } from 'react-redux';
+import { AfterPaint } from '../components/AfterPaint';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { SaveFailure } from '../components/SaveFailure';
+import { ThemeProvider } from '../components/ThemeProvider';
+import { useLaunch } from '../hooks/useLaunch';
+import { lazy, useLazy } from '../hooks/useLazy';
+import { useAppSelector } from '../hooks/useStore';
+import { selectThemeColour } from '../services/store/selectors';
+import { AGENCY_COLOUR } from '../utils/palette';
+import { LaunchScreen } from './launch/LaunchScreen';
+
+import { UnopenedScreen } from './launch/UnopenedScreen';
+import { Navigator } from './Navigator';
+
+const background = lazy(() => import('../services/background'));
+
+/** @param {{store: import('../services/store/createStore').Store}} props */
+function BackgroundWork({ store }) {
+  const { startBackgroundWork } = useLazy(background) ?? {};
+  useEffect(
+    () => startBackgroundWork && store.dispatch(startBackgroundWork(store)),
+    [startBackgroundWork, store],
+  );
+  return null;
+}
+
+/** @param {{store: import('../services/store/createStore').Store}} props */
+function Running({ store }) {
+  const colour = useAppSelector(selectThemeColour);
+  // A fan's own data opens even if the content has been lost.
+  const canStart = useAppSelector(({ fan, content }) => Boolean(fan.profile ?? content.head));
+  return (
+    <ThemeProvider colour={colour}>
+      <ErrorBoundary>
+        {canStart ? <Navigator /> : <LaunchScreen />}
+        <SaveFailure />
+        <AfterPaint>
+          <BackgroundWork store={store} />
+        </AfterPaint>
+      </ErrorBoundary>
+    </ThemeProvider>
+  );
+}
+
+/** @param {{platform: import('../services/platform/types').Platform}} props */
+export function Root({ platform }) {
+  const { result, retry } = useLaunch(platform);
+  // The system's launch screen stays in view for the moment that reading takes.
+  if (!result) return null;
+  if ('problem' in result) {
+    return (
+      <ThemeProvider colour={AGENCY_COLOUR}>
+        <UnopenedScreen {...result} onRetry={retry} />
+      </ThemeProvider>
+    );
+  }
+  return (
+    <Provider store={result.store}>
+      <Running store={result.store} />
+    </Provider>
+  );
+}

@@ -1,0 +1,109 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useEffect, useState } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { useOfficialEntries } from '../../hooks/useContent';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { deviceChanged } from '../../services/store/deviceSlice';
+import { selectKeptEntry, selectToday } from '../../services/store/selectors';
+import { localSlot } from '../../utils/calendar/entry';
+import { addMonths, monthOf } from '../../utils/dates';
+import { CalendarSheet } from './CalendarSheet';
+import { DayList } from './DayList';
+import { MonthCard } from './MonthCard';
+import { Notices } from './Notices';
+import { useMonthEntries } from './useMonthEntries';
+
+/** @import {Entry} from '../../utils/calendar/entry' */
+
+const COMING_UP = 3;
+
+/** @type {Entry[]} */
+const NO_ENTRIES = [];
+
+export function CalendarScreen() {
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const [date, setDate] = useState(today);
+  const [sheet, setSheet] = useState(/** @type {import('./CalendarSheet').Page | null} */ (null));
+  const [requestIsGone, setRequestIsGone] = useState(false);
+
+  const month = monthOf(date);
+  const { days, complete } = useMonthEntries(month);
+  const nextMonth = useMonthEntries(addMonths(month, 1));
+  // Loaded ahead, so that its dots are there when the month turns.
+  useOfficialEntries(addMonths(month, -1));
+  const dayEntries = days.get(date) ?? NO_ENTRIES;
+  const comingUp = [...days, ...nextMonth.days]
+    .filter(([day]) => day > date)
+    .slice(0, COMING_UP)
+    .flatMap(([, entries]) => entries)
+    .slice(0, COMING_UP);
+
+  /** @param {string} to */
+  const showMonth = (to) => setDate(to === monthOf(today) ? today : `${to}-01`);
+
+  const openEntry = useCallback((/** @type {Entry} */ entry) => {
+    setDate(localSlot(entry).date);
+    setSheet({ page: 'detail', entryId: entry.id });
+  }, []);
+
+  const requestedId = useAppSelector((state) => state.device.requestedEntryId);
+  const requested = useAppSelector((state) => selectKeptEntry(state, requestedId));
+  // A request waits for the editor to close, so that typed text isn't lost.
+  const editing = sheet?.page === 'editor';
+  useEffect(() => {
+    if (!requestedId || editing) return;
+    dispatch(deviceChanged({ requestedEntryId: null }));
+    setRequestIsGone(!requested);
+    if (requested) openEntry(requested);
+  }, [dispatch, requestedId, requested, editing, openEntry]);
+
+  return (
+    <Screen
+      title="Calendar"
+      onBack={useGoBack()}
+      action={
+        <>
+          {date !== today && <Button label="Today" look="raised" onPress={() => setDate(today)} />}
+          <Button
+            label="Add entry"
+            icon={Plus}
+            iconOnly
+            look="raised"
+            onPress={() => setSheet({ page: 'editor' })}
+          />
+        </>
+      }
+    >
+      {requestIsGone && (
+        <Banner
+          icon={CalendarX}
+          message="That entry was removed, or no longer has an alarm."
+          actions={[{ label: 'Dismiss', onPress: () => setRequestIsGone(false) }]}
+        />
+      )}
+      <Notices />
+      <MonthCard
+        {...{ month, days, today }}
+        selected={date}
+        onSelect={setDate}
+        onMonth={showMonth}
+        onPickMonth={() => setSheet({ page: 'months' })}
+      />
+      <DayList {...{ date, complete, comingUp }} entries={dayEntries} onOpen={openEntry} />
+      {sheet && (
+        <CalendarSheet
+          open={sheet}
+          {...{ date, dayEntries }}
+          onOpen={setSheet}
+          onDate={setDate}
+          onMonth={showMonth}
+        />
+      )}
+    </Screen>
+  );
+}

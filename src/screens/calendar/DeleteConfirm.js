@@ -1,0 +1,21 @@
+import { Confirm } from '../../components/Confirm';
+import { useAppDispatch } from '../../hooks/useStore';
+import { fanActions } from '../../services/store/fanSlice';
+
+/** @param {{entryId: string, onDeleted: () => void, onCancel: () => void}} props */
+export function DeleteConfirm({ entryId, onDeleted, onCancel }) {
+  const dispatch = useAppDispatch();
+  function remove() {
+    dispatch(fanActions.entryDeleted(entryId));
+    onDeleted();
+  }
+  return (
+    <Confirm
+      question="Delete this entry?"
+      detail="Its alarms are cancelled too."
+      confirmLabel="Delete"
+      onConfirm={remove}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Carousel } from 'react-native-reanimated-carousel';
+import { layout, space } from '../../components/tokens';
+import { EntrySummary } from './EntrySummary';
+
+/** @import {Entry} from '../../utils/calendar/entry' */
+
+/** @param {import('react-native-reanimated-carousel').CarouselPanGesture} gesture */
+function leaveScrollingAlone(gesture) {
+  gesture.activeOffsetX([-10, 10]);
+  gesture.config.touchAction = 'pan-y';
+}
+
+/**
+ * Swipes between one day's entries. It takes the height of the one in view.
+ *
+ * @param {{entries: Entry[], index: number, size: {width: number, height: number}, onIndex: (index: number) => void}} props
+ *   `size` is that of the entry first in view.
+ */
+export function EntryCarousel({ entries, index, size, onIndex }) {
+  const carousel = useRef(
+    /** @type {import('react-native-reanimated-carousel').CarouselRef | null} */ (null),
+  );
+  const [firstIndex] = useState(index);
+  const [heights, setHeights] = useState(/** @type {Record<string, number>} */ ({}));
+  const inView = useRef(index);
+
+  useEffect(() => {
+    if (index === inView.current) return;
+    inView.current = index;
+    carousel.current?.scrollTo({ index, animated: false });
+  }, [index]);
+
+  // Halfway, not at rest, so that the alarms below always belong to the entry that is in view.
+  /** @param {number} progress */
+  function follow(progress) {
+    const nearest = Math.max(0, Math.min(entries.length - 1, Math.round(progress)));
+    if (nearest === inView.current) return;
+    inView.current = nearest;
+    onIndex(nearest);
+  }
+
+  return (
+    <GestureHandlerRootView style={styles.edgeToEdge}>
+      <Carousel
+        ref={carousel}
+        data={entries}
+        defaultIndex={firstIndex}
+        loop={false}
+        renderWindowSize={3}
+        onConfigurePanGesture={leaveScrollingAlone}
+        onProgressChange={follow}
+        style={{
+          width: size.width + 2 * space.lg,
+          height: heights[entries[index].id] ?? size.height,
+        }}
+        renderItem={({ item, index: position }) => (
+          <View
+            aria-hidden={position !== index}
+            style={[layout.gutter, styles.page]}
+            onLayout={({
+              nativeEvent: {
+                layout: { height },
+              },
+            }) => setHeights((known) => ({ ...known, [item.id]: height }))}
+          >
+            <EntrySummary entry={item} />
+          </View>
+        )}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -space.lg },
+  page: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

@@ -1,0 +1,108 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { SaveFailure } from '../../components/SaveFailure';
+import { SheetPage } from '../../components/Sheet';
+import { layout } from '../../components/tokens';
+import { useAppDispatch, useFan } from '../../hooks/useStore';
+import { fanActions } from '../../services/store/fanSlice';
+import { acknowledgeAlarms } from '../../services/store/fanThunks';
+import { TIME_HAS_PASSED, hasPassed, offsetsOf } from '../../utils/calendar/alarms';
+import { AlarmOptions } from './AlarmOptions';
+import { DeleteConfirm } from './DeleteConfirm';
+import { EntryPager } from './EntryPager';
+import { EntrySummary } from './EntrySummary';
+import { Stepper } from './Stepper';
+
+/** @import {AlarmOffset} from '../../utils/calendar/alarms' */
+/** @import {Entry} from '../../utils/calendar/entry' */
+
+/**
+ * Alarms here take effect at once.
+ *
+ * @param {{entry: Entry}} props
+ */
+function EntryAlarms({ entry }) {
+  const dispatch = useAppDispatch();
+  const offsets = offsetsOf(
+    useFan((fan) => fan.alarms),
+    entry.id,
+  );
+  const [refused, setRefused] = useState(
+    /** @type {{entry: Entry, offset: AlarmOffset} | null} */ (null),
+  );
+
+  /** @type {(offset: AlarmOffset, on: boolean) => void} */
+  function switchAlarm(offset, on) {
+    const tooLate = on && hasPassed(entry, offset, Date.now());
+    setRefused(tooLate ? { entry, offset } : null);
+    if (!tooLate) dispatch(fanActions.alarmSwitched({ entry, offset, on }));
+  }
+
+  const error =
+    refused?.entry === entry ? { message: TIME_HAS_PASSED, offsets: [refused.offset] } : undefined;
+  return <AlarmOptions timing={entry} offsets={offsets} error={error} onSwitch={switchAlarm} />;
+}
+
+/**
+ * @param {{
+ *   entries: Entry[],
+ *   entry: Entry,
+ *   onShow: (entry: Entry) => void,
+ *   onEdit: () => void,
+ *   onClose: () => void,
+ * }} props `entries` are those of the same day.
+ */
+export function EntryDetail({ entries, entry, onShow, onEdit, onClose }) {
+  const dispatch = useAppDispatch();
+  const [deletingId, setDeletingId] = useState('');
+  const index = entries.indexOf(entry);
+  const several = entries.length > 1;
+  /** @param {number} position */
+  const show = (position) => onShow(entries[position]);
+
+  useEffect(() => dispatch(acknowledgeAlarms(entry.id)), [dispatch, entry.id]);
+
+  const ownActions =
+    deletingId === entry.id ? (
+      <DeleteConfirm entryId={entry.id} onDeleted={onClose} onCancel={() => setDeletingId('')} />
+    ) : (
+      <View style={layout.wrap}>
+        <Button
+          grow
+          look="danger"
+          label="Delete"
+          icon={Trash}
+          onPress={() => setDeletingId(entry.id)}
+        />
+        <Button grow label="Edit" icon={Pencil} onPress={onEdit} />
+      </View>
+    );
+
+  return (
+    <SheetPage
+      title={several ? `Entry ${index + 1} of ${entries.length}` : 'Entry'}
+      onClose={onClose}
+      actions={
+        several && (
+          <Stepper
+            noun="entry"
+            canStep={(step) => index + step in entries}
+            onStep={(step) => show(index + step)}
+          />
+        )
+      }
+      footer={entry.source === 'user' && ownActions}
+    >
+      {several ? (
+        <EntryPager entries={entries} index={index} onIndex={show} />
+      ) : (
+        <EntrySummary entry={entry} />
+      )}
+      <SaveFailure inset />
+      <EntryAlarms entry={entry} />
+    </SheetPage>
+  );
+}

@@ -1,0 +1,46 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { StyleSheet, View } from 'react-native';
+import { useCardStyle } from '../../components/Card';
+import { IconDisc } from '../../components/IconDisc';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { layout, radius, space } from '../../components/tokens';
+import { useFan } from '../../hooks/useStore';
+import { useTheme } from '../../hooks/useTheme';
+import { localSlot } from '../../utils/calendar/entry';
+import { agencyTimeText, whenText } from '../../utils/calendar/entryText';
+import { kindOf } from './labels';
+
+/** @import {Entry} from '../../utils/calendar/entry' */
+
+/** @param {{entry: Entry, withDate?: boolean, onOpen: (entry: Entry) => void}} props */
+export function EntryRow({ entry, withDate, onOpen }) {
+  const { accent } = useTheme();
+  const hasAlarm = useFan((fan) => fan.alarms.some((alarm) => alarm.entryId === entry.id));
+  const kind = kindOf(entry);
+  const when = withDate ? whenText(entry) : (localSlot(entry).time ?? 'All day');
+  const agencyTime = entry.source === 'official' && !withDate && agencyTimeText(entry);
+  return (
+    <Touchable
+      aria-label={[entry.title, when, kind.name, agencyTime, hasAlarm && 'alarm set']
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onOpen(entry)}
+      style={[useCardStyle(), layout.row, styles.row]}
+    >
+      <IconDisc icon={kind.icon} colour={entry.colorHex} size={40} />
+      <View style={layout.rest}>
+        <Text variant="strong" numberOfLines={3}>
+          {entry.title}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {when} · {kind.name}
+          {agencyTime && `\n${agencyTime}`}
+        </Text>
+      </View>
+      {hasAlarm && <BellRing size={20} color={accent} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ row: { padding: space.md, borderRadius: radius.md } });

@@ -1,0 +1,72 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { Toggle } from '../../components/Toggle';
+import { Touchable } from '../../components/Touchable';
+import { TARGET, layout, space } from '../../components/tokens';
+import { useAppDispatch, useFan } from '../../hooks/useStore';
+import { useTheme } from '../../hooks/useTheme';
+import { fanActions } from '../../services/store/fanSlice';
+import { monthText } from '../../utils/dateText';
+import { addMonths, isInRange } from '../../utils/dates';
+import { MonthGrid } from './MonthGrid';
+import { Stepper } from './Stepper';
+
+const PADDING = space.xs;
+/** Seven targets, the padding and the border. */
+const LEAST_WIDTH = 7 * TARGET + 2 * PADDING + 2;
+
+/**
+ * @param {import('./MonthGrid').GridProps & {
+ *   onMonth: (month: string) => void,
+ *   onPickMonth: () => void,
+ * }} props
+ */
+export function MonthCard({ onMonth, onPickMonth, ...grid }) {
+  const dispatch = useAppDispatch();
+  const { accent } = useTheme();
+  const { width } = useWindowDimensions();
+  const filtered = useFan((fan) => fan.profile.onlyFavoriteUnit);
+  // On the narrowest phones the card reaches into the screen's margins.
+  const marginHorizontal = Math.max(-space.lg, Math.min(0, (width - LEAST_WIDTH) / 2 - space.lg));
+
+  return (
+    <Card style={[styles.card, { marginHorizontal }]}>
+      <View style={[layout.row, styles.inset]}>
+        <Stepper
+          noun="month"
+          canStep={(step) => isInRange(`${addMonths(grid.month, step)}-01`)}
+          onStep={(step) => onMonth(addMonths(grid.month, step))}
+        >
+          <Touchable onPress={onPickMonth} style={[layout.rest, layout.centre, styles.month]}>
+            <Text variant="heading" centred aria-live="polite" style={styles.shrink}>
+              {monthText(grid.month)}
+            </Text>
+            <ChevronDown size={18} color={accent} />
+          </Touchable>
+        </Stepper>
+      </View>
+      <MonthGrid {...grid} />
+      <View style={styles.inset}>
+        <Toggle
+          label="Favourite’s unit only"
+          value={filtered}
+          onChange={(on) => dispatch(fanActions.favouriteFilterSwitched(on))}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: PADDING,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    gap: space.xs,
+  },
+  inset: { paddingHorizontal: space.md },
+  month: { flexDirection: 'row', gap: space.xs },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,32 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { BottomNotice } from '../../components/BottomNotice';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { deviceChanged } from '../../services/store/deviceSlice';
+import { acknowledgeAlarms } from '../../services/store/fanThunks';
+import { selectCanRing, selectDueAlarms } from '../../services/store/selectors';
+
+/** @param {import('../../services/store/createStore').State} state */
+function selectRingingEntry(state) {
+  const { alarmHealth, launchedAt } = state.device;
+  if (alarmHealth.ringsWhenClosed || !selectCanRing(state)) return undefined;
+  return selectDueAlarms(state).find((alarm) => alarm.fireAt >= launchedAt)?.entry;
+}
+
+/** A computer may silence a browser's notifications unknown to it, so there the page rings too. */
+export function RingingAlarm() {
+  const dispatch = useAppDispatch();
+  const entry = useAppSelector(selectRingingEntry);
+  if (!entry) return null;
+  return (
+    <BottomNotice
+      urgent
+      icon={BellRing}
+      title="Alarm"
+      message={entry.title}
+      actions={[
+        { label: 'Open', onPress: () => dispatch(deviceChanged({ requestedEntryId: entry.id })) },
+        { label: 'Dismiss', onPress: () => dispatch(acknowledgeAlarms(entry.id)) },
+      ]}
+    />
+  );
+}

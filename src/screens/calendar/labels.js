@@ -1,0 +1,27 @@
+import Cake from 'lucide-react-native/icons/cake';
+import Disc3 from 'lucide-react-native/icons/disc-3';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Radio from 'lucide-react-native/icons/radio';
+import Star from 'lucide-react-native/icons/star';
+import Ticket from 'lucide-react-native/icons/ticket';
+
+const OFFICIAL_KINDS = {
+  release: { name: 'Release', icon: Disc3 },
+  event_application: { name: 'Event application', icon: Ticket },
+  broadcast: { name: 'Broadcast', icon: Radio },
+  birthday: { name: 'Birthday', icon: Cake },
+  other: { name: 'Event', icon: Star },
+};
+
+const OWN_KIND = { name: 'Your entry', icon: Pencil };
+
+/** @param {import('../../utils/calendar/entry').Entry} entry */
+export const kindOf = (entry) => (entry.source === 'user' ? OWN_KIND : OFFICIAL_KINDS[entry.kind]);
+
+export const OFFSET_NAMES = {
+  0: 'At the time',
+  15: '15 minutes before',
+  60: '1 hour before',
+  1440: '1 day before',
+  10080: '1 week before',
+};

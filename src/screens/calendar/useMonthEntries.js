@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useOfficialEntries, useRoster } from '../../hooks/useContent';
+import { useAppSelector, useFan } from '../../hooks/useStore';
+import { selectZone } from '../../services/store/selectors';
+import { entriesByDay, favouriteFilter } from '../../utils/calendar/month';
+
+/**
+ * The fan's own and the official entries of a month, by day, through the favourite filter.
+ *
+ * @param {string} month
+ */
+export function useMonthEntries(month) {
+  const official = useOfficialEntries(month);
+  const own = useFan((fan) => fan.entries);
+  const watched = useFan((fan) => fan.watched);
+  const { onlyFavoriteUnit, favoriteTalentId } = useFan((fan) => fan.profile);
+  const roster = useRoster();
+  const zone = useAppSelector(selectZone);
+
+  const filter = useMemo(
+    () => (onlyFavoriteUnit && roster ? favouriteFilter(roster, favoriteTalentId) : () => true),
+    [onlyFavoriteUnit, roster, favoriteTalentId],
+  );
+  // Entries with alarms show even while the rest can't be read.
+  const agency = official ?? watched;
+  const days = useMemo(
+    () =>
+      entriesByDay(
+        [...own.filter(({ date }) => date.startsWith(month)), ...agency.filter(filter)],
+        month,
+      ),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- local days depend on the zone
+    [own, agency, filter, month, zone],
+  );
+  return { days, complete: official !== undefined };
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { TalentPicker } from '../../components/TalentPicker';
+import { Text } from '../../components/Text';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useAppDispatch, useFan } from '../../hooks/useStore';
+import { useColourPreview } from '../../hooks/useTheme';
+import { fanActions } from '../../services/store/fanSlice';
+import { saveNow } from '../../services/store/fanThunks';
+
+export function FavouriteScreen() {
+  const dispatch = useAppDispatch();
+  const goBack = useGoBack();
+  const previewColour = useColourPreview();
+  const { favoriteTalentId, favoriteName } = useFan((fan) => fan.profile);
+  const [chosen, setChosen] = useState(
+    /** @type {import('../../utils/roster').Talent | null} */ (null),
+  );
+  const [saving, setSaving] = useState(false);
+
+  async function save() {
+    setSaving(true);
+    if (chosen) dispatch(fanActions.favouriteSaved(chosen));
+    await dispatch(saveNow());
+    goBack();
+  }
+
+  return (
+    <Screen
+      ownScroll
+      title="Favourite"
+      onBack={goBack}
+      footer={
+        <>
+          <Text tone="onFill" centred aria-live="polite">
+            Glowing for {chosen?.name ?? favoriteName}
+          </Text>
+          <Button label="Save" look="raised" disabled={!chosen || saving} onPress={save} />
+        </>
+      }
+    >
+      <TalentPicker
+        selectedId={chosen?.id ?? favoriteTalentId}
+        onSelect={(talent) => {
+          setChosen(talent);
+          previewColour(talent.colorHex);
+        }}
+      />
+    </Screen>
+  );
+}

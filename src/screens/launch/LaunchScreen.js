@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Penlight } from '../../components/Penlight';
+import { PenlightCrowd } from '../../components/PenlightCrowd';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { layout, space } from '../../components/tokens';
+import { useContentFailure } from '../../hooks/useContent';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useTheme } from '../../hooks/useTheme';
+import { refreshContent } from '../../services/content/parts';
+
+/** The first download, which is the only one that the fan waits for. */
+export function LaunchScreen() {
+  const dispatch = useAppDispatch();
+  const { glow } = useTheme();
+  const failure = useContentFailure();
+  const progress = useAppSelector((state) => state.content.progress ?? 0);
+  return (
+    <Screen>
+      <View style={styles.middle}>
+        <View style={[layout.centre, styles.emblem]}>
+          <PenlightCrowd />
+          <Penlight colour={glow} size={130} />
+        </View>
+        <Text variant="display" tone="onFill" level={1} centred>
+          Idol Fan
+        </Text>
+        {failure ? (
+          <Card>
+            <View role="alert" style={layout.tight}>
+              <Text variant="heading">Connect once to download content</Text>
+              <Text tone="muted">{failure}</Text>
+            </View>
+            <Button label="Retry" onPress={() => dispatch(refreshContent())} />
+          </Card>
+        ) : (
+          <Card>
+            <Text centred>Lighting the penlights…</Text>
+            <ProgressBar label="Downloading content" value={Math.round(5 + 95 * progress)} />
+          </Card>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { marginVertical: 'auto', gap: space.lg },
+  emblem: { height: 260 },
+});

@@ -1,0 +1,32 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useState } from 'react';
+import { Banner } from '../../components/Banner';
+import { ResetDialog } from '../../components/ResetDialog';
+import { Screen } from '../../components/Screen';
+
+const MESSAGES = {
+  newer: 'It was saved by a newer version of the app. Update the app to open it.',
+  unreadable: 'It is damaged, or this device would not let the app read it.',
+};
+
+/** @param {import('../../services/launch').Unopened & {onRetry: () => void}} props */
+export function UnopenedScreen({ problem, erase, onRetry }) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <Screen title="Your saved data can’t be opened">
+      <Banner
+        urgent
+        icon={ShieldAlert}
+        title="Nothing has been changed"
+        message={`${MESSAGES[problem]} You can try again, or reset and start afresh.`}
+        actions={[
+          { label: 'Retry', onPress: onRetry },
+          { label: 'Reset', onPress: () => setAsking(true) },
+        ]}
+      />
+      {asking && (
+        <ResetDialog reset={() => erase().then(onRetry)} onCancel={() => setAsking(false)} />
+      )}
+    </Screen>
+  );
+}

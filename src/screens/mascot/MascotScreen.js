@@ -1,0 +1,26 @@
+import Cookie from 'lucide-react-native/icons/cookie';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { PattableMascot } from '../../components/PattableMascot';
+import { Screen } from '../../components/Screen';
+import { layout } from '../../components/tokens';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useMascotCare } from '../../hooks/useMascotCare';
+import { StatsCard } from './StatsCard';
+import { TraitsCard } from './TraitsCard';
+
+export function MascotScreen() {
+  const care = useMascotCare();
+  return (
+    <Screen title="Mascot Room" onBack={useGoBack()}>
+      <PattableMascot care={care} share={0.34} />
+      <View style={layout.wrap}>
+        <Button grow look="raised" label="Pat" icon={HandHeart} onPress={care.pat} />
+        <Button grow look="raised" label="Feed" icon={Cookie} onPress={care.feed} />
+      </View>
+      <StatsCard mascot={care.mascot} />
+      <TraitsCard traits={care.mascot.traits} grownWith={care.mascot.grownWith} />
+    </Screen>
+  );
+}

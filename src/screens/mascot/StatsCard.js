@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { layout } from '../../components/tokens';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectToday } from '../../services/store/selectors';
+import { PATS_A_DAY, patsOn } from '../../utils/mascot/care';
+import { STAGE_XP } from '../../utils/mascot/growth';
+import { plural } from '../../utils/plural';
+
+/** @param {Parameters<typeof ProgressBar>[0] & {reading?: string}} props */
+function Stat({ reading, ...bar }) {
+  return (
+    <View style={layout.tight}>
+      <View style={layout.row}>
+        <Text variant="strong" style={layout.grow}>
+          {bar.label}
+        </Text>
+        <Text tone="muted">{reading ?? `${bar.value} / 100`}</Text>
+      </View>
+      <ProgressBar {...bar} />
+    </View>
+  );
+}
+
+/** @param {{mascot: import('../../utils/mascot/growth').Mascot}} props */
+export function StatsCard({ mascot }) {
+  const patsLeft = PATS_A_DAY - patsOn(mascot, useAppSelector(selectToday)).count;
+  const { xp, mood, hunger, grownWith } = mascot;
+  const nextAt = STAGE_XP[grownWith.length + 1];
+  const growth = nextAt
+    ? `${grownWith.length === 0 ? 'Hatches' : 'Grows'} at ${nextAt} XP.`
+    : 'Fully grown.';
+  const pats =
+    patsLeft > 0
+      ? `${plural(patsLeft, 'more pat earns', 'more pats earn')} XP today.`
+      : 'Pats earn XP again tomorrow.';
+  return (
+    <Card>
+      <Stat label="Mood" value={mood} />
+      <Stat label="Hunger" value={hunger} />
+      <Stat label="Growth" value={xp} max={nextAt ?? xp} reading={`${xp} XP`} />
+      <Text variant="caption" tone="muted">
+        {growth} {pats}
+      </Text>
+    </Card>
+  );
+}

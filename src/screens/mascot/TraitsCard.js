@@ -1,0 +1,57 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Dices from 'lucide-react-native/icons/dices';
+import Moon from 'lucide-react-native/icons/moon';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { layout, radius, space, textWidth } from '../../components/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { STAGES, TRAITS } from '../../utils/mascot/growth';
+import { STAGE_NAMES, TRAIT_NAMES } from '../../utils/mascot/words';
+
+const ICONS = { morning: Sunrise, night: Moon, play: Dices, reader: BookOpen };
+
+export const TraitsCard = memo(
+  /** @param {Pick<import('../../utils/mascot/growth').Mascot, 'traits' | 'grownWith'>} props */
+  function TraitsCard({ traits, grownWith }) {
+    const { well, accent } = useTheme();
+    return (
+      <Card>
+        <Text variant="heading" level={2}>
+          Traits
+        </Text>
+        <View style={layout.wrap}>
+          {TRAITS.map((trait) => {
+            const Icon = ICONS[trait];
+            return (
+              <View
+                key={trait}
+                accessible
+                style={[layout.centre, styles.trait, { backgroundColor: well }]}
+              >
+                <Icon size={22} color={accent} />
+                <Text variant="caption">{TRAIT_NAMES[trait]}</Text>
+                <Text variant="strong">{traits[trait]}</Text>
+              </View>
+            );
+          })}
+        </View>
+        <Text variant="caption" tone="muted">
+          Visits from 05:00 to 10:00 add to Morning, and from 22:00 to 03:00 to Night. Each time
+          your mascot grows, its strongest trait leaves a mark.
+        </Text>
+        {grownWith.map((trait, index) => (
+          <Text key={index} variant="label">
+            {STAGE_NAMES[STAGES[index + 1]]}: marked by {TRAIT_NAMES[trait]}
+          </Text>
+        ))}
+      </Card>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  trait: { flex: 1, minWidth: textWidth(56), paddingVertical: space.sm, borderRadius: radius.sm },
+});

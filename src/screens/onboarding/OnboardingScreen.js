@@ -1,0 +1,141 @@
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { BROWSER_LIMIT } from '../../components/AlarmStatus';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { MascotStage } from '../../components/MascotStage';
+import { Screen } from '../../components/Screen';
+import { TalentPicker } from '../../components/TalentPicker';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { layout } from '../../components/tokens';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useColourPreview } from '../../hooks/useTheme';
+import { turnOnNotifications } from '../../services/alarms/permission';
+import { randomSeed } from '../../services/randomSeed';
+import { fanActions } from '../../services/store/fanSlice';
+import { TEXT_RULES, readTypedText } from '../../utils/typedText';
+import { StepDots } from './StepDots';
+
+/** @import {Talent} from '../../utils/roster' */
+
+/** @type {never[]} */
+const UNHATCHED = [];
+
+export function OnboardingScreen() {
+  const dispatch = useAppDispatch();
+  const previewColour = useColourPreview();
+  const ringsWhenClosed = useAppSelector((state) => state.device.alarmHealth.ringsWhenClosed);
+  const [step, setStep] = useState(1);
+  const [talent, setTalent] = useState(/** @type {Talent | null} */ (null));
+  const [typedName, setTypedName] = useState('');
+  const [nameChecked, setNameChecked] = useState(false);
+  // Drawn now, so that the egg being named is the one that the fan keeps.
+  const [seed] = useState(randomSeed);
+  const name = readTypedText(typedName, TEXT_RULES.mascotName);
+
+  useEffect(() => {
+    if (step === 1 || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep(step - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [step]);
+
+  if (step === 1 || !talent) {
+    return (
+      <Screen
+        ownScroll
+        title="Who’s your favourite?"
+        action={<StepDots step={1} />}
+        footer={
+          <>
+            <Text tone="onFill" centred aria-live="polite">
+              {talent
+                ? `Glowing for ${talent.name}`
+                : 'Choose someone, and the app takes their colour.'}
+            </Text>
+            <Button label="Next" look="raised" disabled={!talent} onPress={() => setStep(2)} />
+          </>
+        }
+      >
+        <TalentPicker
+          selectedId={talent?.id}
+          onSelect={(chosen) => {
+            setTalent(chosen);
+            previewColour(chosen.colorHex);
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  function acceptName() {
+    setNameChecked(true);
+    if (!name.error) setStep(3);
+  }
+
+  /** @param {boolean} allow */
+  const finish = (allow) => {
+    const seeds = { seed, installSeed: randomSeed() };
+    dispatch(fanActions.onboarded({ talent, name: name.value, ...seeds, now: Date.now() }));
+    if (allow) dispatch(turnOnNotifications());
+  };
+
+  const naming = step === 2;
+  return (
+    <Screen
+      title={naming ? 'Name your egg' : 'Never miss a date'}
+      onBack={() => setStep(step - 1)}
+      action={<StepDots step={step} />}
+      footer={
+        naming ? (
+          <Button label="Next" look="raised" onPress={acceptName} />
+        ) : (
+          <View key="choice" style={layout.wrap}>
+            <Button grow label="Not now" onPress={() => finish(false)} />
+            <Button grow label="Allow" look="raised" onPress={() => finish(true)} />
+          </View>
+        )
+      }
+    >
+      <View style={[layout.centre, layout.grow]}>
+        <MascotStage
+          seed={seed}
+          grownWith={UNHATCHED}
+          feeling={naming ? 'calm' : 'happy'}
+          share={0.32}
+        />
+      </View>
+      {naming ? (
+        <Card>
+          <Text>This egg turned up backstage. There isn’t another like it anywhere.</Text>
+          <TextField
+            label="Mascot name"
+            rule={TEXT_RULES.mascotName}
+            value={typedName}
+            onChangeText={setTypedName}
+            error={nameChecked ? name.error : undefined}
+            autoCorrect={false}
+            enterKeyHint="next"
+            onSubmitEditing={acceptName}
+          />
+        </Card>
+      ) : (
+        <Card>
+          <Text variant="heading">Allow notifications?</Text>
+          <Text>
+            Set an alarm on a release or a ticket deadline, and {name.value} will remind you. You’ll
+            only ever get the alarms that you set.
+          </Text>
+          {!ringsWhenClosed && (
+            <Text variant="caption" tone="muted">
+              {BROWSER_LIMIT}
+            </Text>
+          )}
+        </Card>
+      )}
+    </Screen>
+  );
+}

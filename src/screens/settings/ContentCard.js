@@ -1,0 +1,44 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { layout } from '../../components/tokens';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { refreshContent } from '../../services/content/parts';
+import { instantText } from '../../utils/dateText';
+
+export function ContentCard() {
+  const dispatch = useAppDispatch();
+  const head = useAppSelector((state) => state.content.head);
+  const lastCheck = useAppSelector((state) => state.content.lastCheck);
+  const checking = useAppSelector((state) => state.content.progress !== null);
+  return (
+    <Card>
+      <Text variant="heading" level={2}>
+        Content
+      </Text>
+      <View role="status" style={layout.tight}>
+        <Text>
+          {checking || !lastCheck ? 'Checking…' : `Last checked ${instantText(lastCheck.at)}`}
+        </Text>
+        {!checking && lastCheck?.failure && (
+          <Text variant="label" tone="danger">
+            That check failed. {lastCheck.failure}
+          </Text>
+        )}
+        <Text variant="caption" tone="muted">
+          {head
+            ? `Version ${head.contentVersion}, downloaded ${instantText(head.lastSyncAt)}. It works offline.`
+            : 'Nothing is downloaded yet.'}
+        </Text>
+      </View>
+      <Button
+        label="Check now"
+        icon={RefreshCw}
+        look="soft"
+        onPress={() => dispatch(refreshContent())}
+      />
+    </Card>
+  );
+}

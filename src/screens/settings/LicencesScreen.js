@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '../../components/Screen';
+import { Sheet, SheetPage } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { layout, space } from '../../components/tokens';
+import { useGoBack } from '../../hooks/useGoBack';
+import licences from './licences.json';
+import { LinkRow } from './LinkRow';
+
+const PACKAGES = licences
+  .flatMap(({ packages, licence, text }) => packages.map((name) => ({ name, licence, text })))
+  .sort((first, second) => (first.name < second.name ? -1 : 1));
+
+export function LicencesScreen() {
+  const { bottom } = useSafeAreaInsets();
+  const [open, setOpen] = useState(/** @type {(typeof PACKAGES)[number] | null} */ (null));
+  const close = () => setOpen(null);
+  return (
+    <Screen ownScroll title="Licences" onBack={useGoBack()}>
+      <FlashList
+        data={PACKAGES}
+        contentContainerStyle={{ paddingBottom: bottom + space.sm }}
+        renderItem={({ item }) => (
+          <View style={[layout.gutter, styles.row]}>
+            <LinkRow label={item.name} detail={item.licence} onPress={() => setOpen(item)} />
+          </View>
+        )}
+      />
+      {open && (
+        <Sheet label={open.name} onClose={close}>
+          <SheetPage title={open.name} onClose={close}>
+            {/* Focusable, so that a keyboard can scroll it. */}
+            <View tabIndex={0}>
+              <Text variant="caption" selectable>
+                {open.text}
+              </Text>
+            </View>
+          </SheetPage>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: space.sm } });

@@ -1,0 +1,24 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { useCardStyle } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { layout } from '../../components/tokens';
+import { useTheme } from '../../hooks/useTheme';
+
+/** @param {{label: string, detail: string, picture?: React.ReactNode, onPress: () => void}} props */
+export function LinkRow({ label, detail, picture, onPress }) {
+  const { muted } = useTheme();
+  return (
+    <Touchable onPress={onPress} style={[useCardStyle(), layout.row]}>
+      {picture}
+      <View style={layout.rest}>
+        <Text variant="strong">{label}</Text>
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      </View>
+      <ChevronRight size={20} color={muted} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { version } from '../../../package.json';
+import { AlarmStatus, BADGE_ONLY } from '../../components/AlarmStatus';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconDisc } from '../../components/IconDisc';
+import { Penlight } from '../../components/Penlight';
+import { ResetDialog } from '../../components/ResetDialog';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Toggle } from '../../components/Toggle';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useAppDispatch, useFan } from '../../hooks/useStore';
+import { turnOnNotifications } from '../../services/alarms/permission';
+import { fanActions } from '../../services/store/fanSlice';
+import { resetFan } from '../../services/store/fanThunks';
+import { ContentCard } from './ContentCard';
+import { LinkRow } from './LinkRow';
+import { PrivacyCard } from './PrivacyCard';
+
+export function SettingsScreen() {
+  const dispatch = useAppDispatch();
+  const { navigate } = useNavigation();
+  const { favoriteName, themeColorHex, notificationsEnabled } = useFan((fan) => fan.profile);
+  const [askingToReset, setAskingToReset] = useState(false);
+  /** @param {boolean} on */
+  const switchNotifications = (on) =>
+    on ? dispatch(turnOnNotifications()) : dispatch(fanActions.notificationsSwitched(false));
+  return (
+    <Screen title="Settings" onBack={useGoBack()}>
+      <LinkRow
+        label="Favourite"
+        detail={favoriteName}
+        picture={<Penlight colour={themeColorHex} size={44} />}
+        onPress={() => navigate('Favourite')}
+      />
+      <Card>
+        <Toggle label="Notifications" value={notificationsEnabled} onChange={switchNotifications} />
+        {notificationsEnabled ? (
+          <AlarmStatus />
+        ) : (
+          <Text variant="caption" tone="muted">
+            {BADGE_ONLY}
+          </Text>
+        )}
+      </Card>
+      <ContentCard />
+      <PrivacyCard />
+      <LinkRow
+        label="Licences"
+        detail="The open-source work in this app"
+        picture={<IconDisc icon={ScrollText} />}
+        onPress={() => navigate('Licences')}
+      />
+      <Card>
+        <Text variant="caption" tone="muted">
+          Delete everything of yours from this device and start again with a new egg.
+        </Text>
+        <Button label="Reset" icon={Trash} look="danger" onPress={() => setAskingToReset(true)} />
+      </Card>
+      <Text variant="caption" tone="onFill" centred>
+        Idol Fan Companion {version}
+      </Text>
+      {askingToReset && (
+        <ResetDialog reset={() => dispatch(resetFan())} onCancel={() => setAskingToReset(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+// What a fan does in the browser. The tests, the benchmark and the screenshots all use these.
+
+export const button = (scope, name) =>
+  scope.getByRole('button', { name, exact: typeof name === 'string' });
+
+export const press = (scope, name) => button(scope, name).click();
+
+export const see = (scope, text) => scope.getByText(text).first().waitFor();
+
+export const home = (page) => button(page, /^Calendar/).waitFor();
+
+export async function onboard(page, { talent = 'Momo', name = 'Mochi', allow = true } = {}) {
+  await press(page, typeof talent === 'string' ? new RegExp(`^${talent}`) : talent);
+  await press(page, 'Next');
+  await page.getByLabel('Mascot name').fill(name);
+  await press(page, 'Next');
+  await press(page, allow ? 'Allow' : 'Not now');
+  await home(page);
+}
+
+export const toggleAlarm = (page, name) =>
+  page.getByRole('checkbox', { name: new RegExp(`^${name}`) }).click();
+
+export async function fillEntry(page, { title, date, time, alarm }) {
+  await press(page, 'Add entry');
+  await page.getByLabel('Title').fill(title);
+  if (date) await page.getByLabel('Date', { exact: true }).fill(date);
+  if (time) await page.getByLabel('Time', { exact: true }).fill(time);
+  if (alarm) await toggleAlarm(page, alarm);
+}
+
+export async function addEntry(page, entry) {
+  await fillEntry(page, entry);
+  await press(page, 'Save');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
