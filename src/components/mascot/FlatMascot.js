@@ -1,46 +1,82 @@
-import { memo, useId } from 'react';
-import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
-import { DRAWING_SCALE, SHADING, mascotDrawing } from '../../utils/mascot/shape/drawing';
-import { OUTLINE } from '../../utils/mascot/shape/figure';
-import { restingPose } from '../../utils/mascot/shape/motion';
+import { useEffect, useId, useMemo } from 'react';
+import { Animated, Easing, Platform, StyleSheet } from 'react-native';
+import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
+import { REACTIONS, reactionMovement, stretchScale } from '../../utils/mascot/shape/motion';
+import { GROUND, SHADOW } from '../../utils/mascot/shape/staging';
+import { MascotDrawing } from './MascotDrawing';
 
-/** @import { Feeling } from '../../utils/mascot/growth' */
-/** @import { Look } from '../../utils/mascot/look' */
-/** @import { ReactionKind } from '../../utils/mascot/shape/types' */
+/** @import { Movement } from '../../utils/mascot/shape/motion' */
+/** @import { PlayingReaction, Showing } from './types' */
 
-const VIEW_BOX = [-1, -1, 2, 2].map((edge) => edge * DRAWING_SCALE).join(' ');
+const KEYFRAMES = Array.from({ length: 31 }, (_, index) => index / 30);
 
-export const FlatMascot = memo(
-  /** @param {{ look: Look, feeling: Feeling, reaction?: ReactionKind, size: number }} props */
-  function FlatMascot({ look, feeling, reaction, size }) {
-    const shadingId = useId();
-    const { ink, shade } = look.colours;
+/**
+ * @param {PlayingReaction} reaction
+ * @param {number} size
+ */
+function animationOf({ kind }, size) {
+  const progress = new Animated.Value(0);
+  const movements = KEYFRAMES.map((t) => reactionMovement(kind, t));
+  /** @param {(movement: Movement) => number | string} read */
+  const follow = (read) =>
+    progress.interpolate({
+      inputRange: KEYFRAMES,
+      outputRange: /** @type {number[]} */ (movements.map(read)),
+    });
+  const unit = size / 2;
 
-    return (
-      <Svg width={size} height={size} viewBox={VIEW_BOX}>
+  return {
+    progress,
+    // The two vertical moves put the pivot at the feet.
+    transform: [
+      { translateY: follow(({ lift }) => -(GROUND + lift) * unit) },
+      { rotate: follow(({ tilt }) => `${(-tilt).toFixed(4)}rad`) },
+      { scaleX: follow(({ stretch }) => stretchScale(stretch)[0]) },
+      { scaleY: follow(({ stretch }) => stretchScale(stretch)[1]) },
+      { translateY: GROUND * unit },
+    ],
+  };
+}
+
+/** @param {Showing} props */
+export function FlatMascot({ look, feeling, reaction, still, size }) {
+  const shadowId = useId();
+  const animation = useMemo(
+    () => (reaction && !still ? animationOf(reaction, size) : null),
+    [reaction, still, size],
+  );
+
+  useEffect(() => {
+    if (!animation || !reaction) return undefined;
+    const timing = Animated.timing(animation.progress, {
+      toValue: 1,
+      duration: REACTIONS[reaction.kind].duration,
+      easing: Easing.linear,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    timing.start();
+    return () => timing.stop();
+  }, [animation, reaction]);
+
+  return (
+    <>
+      <Svg width={size} height={size} viewBox="-100 -100 200 200">
         <Defs>
-          <RadialGradient id={shadingId} cx="40%" cy="32%" r="72%">
-            <Stop offset={0} stopColor="#ffffff" stopOpacity={0.2} />
-            <Stop offset={0.45} stopColor="#ffffff" stopOpacity={0} />
-            <Stop offset={0.5} stopColor={shade} stopOpacity={0} />
-            <Stop offset={1} stopColor={shade} stopOpacity={0.4} />
+          <RadialGradient id={shadowId}>
+            <Stop offset={SHADOW.core} stopColor={SHADOW.colour} stopOpacity={SHADOW.opacity} />
+            <Stop offset={1} stopColor={SHADOW.colour} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        {mascotDrawing(look, restingPose(feeling, reaction)).map(
-          ({ path, fill, outlined }, index) => (
-            <Path
-              key={index}
-              d={path}
-              fill={fill === SHADING ? `url(#${shadingId})` : fill}
-              {...(outlined && {
-                stroke: ink,
-                strokeWidth: OUTLINE * DRAWING_SCALE,
-                strokeLinejoin: 'round',
-              })}
-            />
-          ),
-        )}
+        <Ellipse
+          cy={-GROUND * 100}
+          rx={SHADOW.width * 100}
+          ry={SHADOW.height * 100}
+          fill={`url(#${shadowId})`}
+        />
       </Svg>
-    );
-  },
-);
+      <Animated.View style={[StyleSheet.absoluteFill, { transform: animation?.transform ?? [] }]}>
+        <MascotDrawing look={look} feeling={feeling} reaction={reaction?.kind} size={size} />
+      </Animated.View>
+    </>
+  );
+}

@@ -1,38 +1,65 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { mascotLook } from '../../utils/mascot/look';
 import { FlatMascot } from './FlatMascot';
+import { SceneBoundary } from './SceneBoundary';
+import { usePlayingReaction } from './usePlayingReaction';
+import { useScene } from './useScene';
 
 /** @import { Feeling, Trait } from '../../utils/mascot/growth' */
-/** @import { ReactionKind } from '../../utils/mascot/shape/types' */
+/** @import { Reaction } from './types' */
 
 /**
+ * The mascot as a decoration: flat at once, and in 3D while `live` wherever 3D can load.
+ *
  * @param {object} props
  * @param {number} props.seed
  * @param {readonly Trait[]} props.grownWith
  * @param {Feeling} props.feeling
  * @param {number} props.size
- * @param {{ kind: ReactionKind, id: number } | null} [props.reaction]
- * @param {boolean} [props.live]
- * @param {boolean} [props.still]
- * @param {string} [props.backdrop] The colour of a round stage behind the mascot. Pass it wherever
- *   `live` can be true: a phone's 3D view can't be transparent.
+ * @param {Reaction | null} [props.reaction] Each new id plays once.
+ * @param {boolean} [props.live] Only one figure may be live at a time.
+ * @param {boolean} [props.still] Expressions change, but nothing moves.
+ * @param {string} [props.backdrop] The opaque colour of a round stage behind the mascot. Pass it
+ *   wherever `live` can be true, because a phone's 3D view can't be transparent.
  */
-export function MascotFigure({ seed, grownWith, feeling, size, backdrop }) {
-  const look = useMemo(() => mascotLook({ seed, grownWith }), [seed, grownWith]);
+export function MascotFigure({
+  seed,
+  grownWith,
+  feeling,
+  size,
+  reaction,
+  live = false,
+  still = false,
+  backdrop,
+}) {
+  // An equal list in a new array must not rebuild the mesh.
+  const traits = JSON.stringify(grownWith);
+  const look = useMemo(() => mascotLook({ seed, grownWith: JSON.parse(traits) }), [seed, traits]);
+  const showing = { look, feeling, reaction: usePlayingReaction(reaction), still, size };
+  const { Scene, drawn, onDrawn, onFailed } = useScene(live);
+  const stage = { borderRadius: size / 2, backgroundColor: backdrop };
+
   return (
-    <View
-      aria-hidden
-      testID="mascot-flat"
-      style={{
-        pointerEvents: 'none',
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        backgroundColor: backdrop,
-      }}
-    >
-      <FlatMascot look={look} feeling={feeling} size={size} />
+    <View aria-hidden style={[styles.figure, stage, { width: size, height: size }]}>
+      {Scene && (
+        <View testID="mascot-3d" style={[StyleSheet.absoluteFill, !drawn && styles.warmingUp]}>
+          <SceneBoundary onFailed={onFailed}>
+            <Scene {...showing} backdrop={backdrop} onDrawn={onDrawn} onFailed={onFailed} />
+          </SceneBoundary>
+        </View>
+      )}
+      {!drawn && (
+        <View testID="mascot-flat" style={StyleSheet.absoluteFill}>
+          <FlatMascot {...showing} />
+        </View>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { pointerEvents: 'none' },
+  // Android skips a view that is wholly transparent, and its 3D surface would never start.
+  warmingUp: { opacity: 0.01 },
+});

@@ -5,10 +5,10 @@ import { between, genesOf, oneOf } from './lookGenes';
 /** @import { Trait } from './growth' */
 
 // A longer list would change mascots that already exist. A new choice needs a new gene.
-const PATTERNS = /** @type {const} */ (['fringe', 'hood', 'spots', 'stripes', 'patch', 'parting']);
+const PATTERNS = /** @type {const} */ (['fringe', 'stars', 'spots', 'stripes', 'patch', 'parting']);
 const HEMS = /** @type {const} */ (['wave', 'zigzag', 'dots', 'petals']);
 const EYES = /** @type {const} */ (['round', 'tall', 'starry', 'lashes']);
-const MOUTHS = /** @type {const} */ (['smile', 'cat', 'fang', 'beak']);
+const MOUTHS = /** @type {const} */ (['smile', 'cat', 'nose', 'beak']);
 const CHEEKS = /** @type {const} */ (['blush', 'round', 'freckles']);
 const EARS = /** @type {const} */ (['cat', 'rabbit', 'bear', 'lop', 'frills', 'horns', 'fox']);
 const TAILS = /** @type {const} */ (['puff', 'plume', 'curl', 'comet']);
@@ -25,7 +25,7 @@ const CRESTS = /** @type {const} */ (['lamp', 'sprout', 'sparkle', 'curl', 'hear
  */
 export function mascotLook({ seed, grownWith }) {
   const genes = genesOf(seed);
-  const { colours, dark } = coloursOf(genes, grownWith);
+  const { colours, coat } = coloursOf(genes, grownWith);
 
   return {
     stage: STAGES[grownWith.length],
@@ -34,16 +34,17 @@ export function mascotLook({ seed, grownWith }) {
     side: oneOf(genes.side, [-1, 1]),
     body: { width: between(genes.width, 0.93, 1.07), taper: between(genes.taper, 0.02, 0.16) },
     pattern: {
-      // Dark eyes need the pale face that a hood leaves.
-      kind: dark ? 'hood' : oneOf(genes.pattern, PATTERNS),
+      kind: oneOf(genes.pattern, PATTERNS),
+      // Dark eyes need a pale face, which would be lost on a white coat.
+      mask: coat === 'midnight' || (coat === 'candy' && genes.mask < 0.25),
       size: between(genes.patternSize, 0.85, 1.15),
       count: oneOf(genes.patternCount, [3, 4, 5]),
       hem: oneOf(genes.hem, HEMS),
     },
     face: {
       eyes: oneOf(genes.eyes, EYES),
-      eyeSize: between(genes.eyeSize, 0.88, 1.14),
-      eyeGap: between(genes.eyeGap, 0.37, 0.46),
+      eyeSize: between(genes.eyeSize, 1, 1.24),
+      eyeGap: between(genes.eyeGap, 0.38, 0.46),
       mouth: oneOf(genes.mouth, MOUTHS),
       cheeks: oneOf(genes.cheeks, CHEEKS),
     },

@@ -27,6 +27,7 @@ const GENES = /** @type {const} */ ([
   'tail',
   'crest',
   'crestLean',
+  'mask',
 ]);
 
 const WORD = 2 ** 32;

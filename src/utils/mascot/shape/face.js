@@ -1,5 +1,5 @@
 import { arc, bothSides, curve, oval, place, radial, sparkle } from './forms';
-import { AMBER, BLUSH, DROP, TONGUE, WHITE } from './paints';
+import { AMBER, DROP, TONGUE, WHITE } from './paints';
 
 /** @import { Look } from '../look' */
 /** @import { Ball, Eyes, Form, Mark, Mouth } from './types' */
@@ -44,12 +44,9 @@ function eyeStrokes({ face, colours: { ink, iris } }, eyes, side) {
     /** @type {Stroke} */ ([place(form, { x: x * width * side, y: y * height }), WHITE, 2]);
   /** @type {Stroke} */
   const glow = [
-    curve(
-      [-width / 2, -height * 0.45, 0.016],
-      [0, -height * 0.74, 0.06],
-      [width / 2, -height * 0.45, 0.016],
-      6,
-    ),
+    place(curve([-width * 0.45, 0.03, 0.01], [0, -0.03, 0.05], [width * 0.45, 0.03, 0.01], 6), {
+      y: -height * 0.62,
+    }),
     iris,
     1,
   ];
@@ -91,26 +88,27 @@ export const eyeMarks = (look, head, eyes) =>
 /** @type {(look: Look, mouth: Mouth) => Stroke[]} */
 function mouthStrokes({ face, colours: { ink } }, mouth) {
   const drop = curve([0, 0, 0.012], [0, -0.04, 0.02], [0, -0.085, 0.036], 3);
-  const fang = curve([0.04, 0, 0.024], [0.04, -0.02, 0.018], [0.04, -0.04, 0.008], 2);
+  /** @type {Stroke[]} */
+  const nose = [[place(oval(0.042, 0.03, 16), { y: 0.075 }), ink]];
   /** @type {Stroke[]} */
   const beak = [
-    [place(oval(0.105, 0.062), { y: 0.035 }), ink, 1],
-    [place(oval(0.083, 0.041), { y: 0.035 }), AMBER, 2],
+    [place(oval(0.125, 0.075), { y: 0.035 }), ink, 1],
+    [place(oval(0.102, 0.053), { y: 0.035 }), AMBER, 2],
   ];
-  const over = face.mouth === 'beak' ? beak : [];
+  const over = { beak, nose, smile: [], cat: [] }[face.mouth];
 
   switch (mouth) {
     case 'laughing':
       return [
         [
           place(
-            cutAbove(oval(0.105, 0.135, 28), (x) => 0.02 + 1.2 * x * x),
+            cutAbove(oval(0.12, 0.16, 28), (x) => 0.02 + 1.2 * x * x),
             { y: 0.005 },
           ),
           ink,
         ],
-        [place(oval(0.058, 0.04, 16), { y: -0.068 }), TONGUE, 1],
-        ...(face.mouth === 'fang' ? [/** @type {Stroke} */ ([fang, WHITE, 2])] : over),
+        [place(oval(0.068, 0.048, 16), { y: -0.082 }), TONGUE, 1],
+        ...over,
       ];
     case 'drooling':
       return [
@@ -126,18 +124,18 @@ function mouthStrokes({ face, colours: { ink } }, mouth) {
         ...over,
       ];
     case 'frowning':
-      return face.mouth === 'beak' ? beak : [[place(arc(0.062, -0.04, LINE), { y: -0.03 }), ink]];
+      return face.mouth === 'beak'
+        ? beak
+        : [[place(arc(0.062, -0.04, LINE), { y: -0.03 }), ink], ...over];
     default:
       if (face.mouth === 'beak') return beak;
       if (face.mouth === 'smile') return [[arc(0.075, 0.05, LINE), ink]];
-      if (face.mouth === 'fang') {
-        return [
-          [place(fang, { x: -0.012, y: -0.02, scale: 1.55 }), ink],
-          [place(fang, { x: 0.016, y: -0.03, scale: 0.85 }), WHITE, 1],
-          [arc(0.1, 0.04, LINE), ink, 2],
-        ];
-      }
-      return bothSides((side) => [[place(arc(0.055, 0.045, LINE), { x: 0.055, side }), ink]]);
+      return [
+        ...bothSides((side) => [
+          /** @type {Stroke} */ ([place(arc(0.058, 0.048, LINE), { x: 0.058, side }), ink]),
+        ]),
+        ...over,
+      ];
   }
 }
 
@@ -149,11 +147,13 @@ export const mouthMarks = (look, head, mouth) =>
 export function cheekMarks(look, head) {
   const { cheeks, eyeGap } = look.face;
   /** @type {Stroke[]} */
-  const strokes = [[cheeks === 'round' ? oval(0.105, 0.09) : oval(0.135, 0.072), BLUSH]];
+  const strokes = [
+    [cheeks === 'round' ? oval(0.105, 0.09) : oval(0.135, 0.072), look.colours.blush],
+  ];
   if (cheeks === 'freckles') {
     for (const x of [-0.06, 0, 0.06]) {
       strokes.push([place(oval(0.012, 0.034, 8), { x, angle: -0.3 }), WHITE, 1]);
     }
   }
-  return bothSides((side) => onFace(look, head, [eyeGap + 0.22, -0.2], strokes, side));
+  return bothSides((side) => onFace(look, head, [eyeGap + 0.23, -0.23], strokes, side));
 }

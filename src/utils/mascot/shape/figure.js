@@ -1,20 +1,21 @@
 import { cheekMarks } from './face';
-import { birthmark, pinPuffs, regaliaPuffs } from './keepsakes';
+import { birthmark, pinPuffs } from './keepsakes';
 import { armPuffs, crestPuffs, earPuffs, footPuffs, tailPuffs } from './limbs';
-import { bellyMarkings, headMarkings, hemMarkings } from './markings';
+import { bellyMarkings, headMarkings, hemMarkings, maskMarkings } from './markings';
+import { regaliaPuffs } from './regalia';
+import { GROUND } from './staging';
 
 /** @import { Look } from '../look' */
 /** @import { Ball, Puff } from './types' */
 /** @typedef {{ head: Ball, body?: Ball, puffs: Puff[] }} Figure Only an adult has a separate body. */
 
-export const GROUND = -0.74;
 export const OUTLINE = 0.018;
 /** How far a lining reaches from a puff's spine to its edge. */
 export const LINING = 0.56;
 
 /** Half-width, half-height and height of the chin above the ground. */
 const HEADS = {
-  egg: [0.5, 0.61, 0],
+  egg: [0.54, 0.62, 0],
   baby: [0.55, 0.46, 0.01],
   child: [0.54, 0.55, 0.04],
   adult: [0.51, 0.41, 0.42],
@@ -29,7 +30,7 @@ function headOf(look) {
   const head = {
     centre: [0, GROUND + chin + up, 0],
     radii: [across, up, across * 0.86],
-    taper: look.stage === 'egg' ? 0.11 + look.body.taper / 2 : look.body.taper,
+    taper: look.stage === 'egg' ? 0.08 + look.body.taper / 2 : look.body.taper,
     colour: look.colours.coat,
     marks: [],
   };
@@ -40,6 +41,7 @@ function headOf(look) {
     ...head,
     marks: [
       ...headMarkings(look),
+      ...maskMarkings(look),
       ...below(look),
       ...cheekMarks(look, head),
       ...birthmark(look, head),
@@ -74,9 +76,15 @@ export function mascotFigure(look) {
         puffs: [
           ...crestPuffs(look, head, 1),
           ...earPuffs(look, head, 1),
-          ...tailPuffs(look, head, 0.95),
+          ...tailPuffs(look, head, 0.95, 2.2),
           ...pinPuffs(look, head),
-          ...armPuffs(look, { x: head.radii[0] * 0.8, y: GROUND + 0.39, z: 0.42, angle: 2.35 }),
+          ...armPuffs(look, {
+            x: head.radii[0] * 0.68,
+            y: GROUND + 0.34,
+            z: 0.46,
+            angle: 2.2,
+            scale: 0.92,
+          }),
           ...footPuffs(look, { x: 0.25, y: GROUND + 0.07, z: 0.38, scale: 1 }),
         ],
       };
@@ -95,16 +103,16 @@ export function mascotFigure(look) {
         puffs: [
           ...crestPuffs(look, head, 0.95),
           ...earPuffs(look, head, 1),
-          ...tailPuffs(look, body, 0.9),
+          ...tailPuffs(look, body, 0.75, 2.3),
           ...pinPuffs(look, head),
           ...regaliaPuffs(look, body),
           ...armPuffs(look, {
             x: 0.23 * look.body.width,
-            y: GROUND + 0.39,
+            y: GROUND + 0.36,
             z: -0.08,
             angle: -2.35,
           }),
-          ...footPuffs(look, { x: 0.17, y: GROUND + 0.07, z: -0.02, scale: 0.95 }),
+          ...footPuffs(look, { x: 0.16, y: GROUND + 0.07, z: -0.02, scale: 0.95 }),
         ],
       };
     }

@@ -2,7 +2,7 @@
 /** @typedef {[x: number, y: number, radius: number]} Bead */
 
 const { PI, abs, asin, atan2, cos, hypot, max, min, sin } = Math;
-const CAP_STEPS = 6;
+const CAP_STEPS = 8;
 
 /** @type {<T>(count: number, at: (fraction: number) => T) => T[]} From 0 to just short of 1. */
 export const around = (count, at) => Array.from({ length: count }, (_, index) => at(index / count));
@@ -17,6 +17,13 @@ export const radial = (count, radiusAt) =>
 /** @type {(width: number, height?: number, count?: number) => Form} By its half-axes. */
 export const oval = (width, height = width, count = 24) =>
   around(count, (turn) => [0, 0, width * cos(turn * 2 * PI), height * sin(turn * 2 * PI)]);
+
+/** @type {(width: number, height: number) => Form} A rectangle with soft corners. */
+export const rounded = (width, height) =>
+  oval(1, 1, 32).map(([, , x, y]) => {
+    const reach = (x ** 6 + y ** 6) ** (-1 / 6);
+    return [0, 0, width * x * reach, height * y * reach];
+  });
 
 /** @type {(radius: number, points: number, notch: number) => Form} */
 export const star = (radius, points, notch) =>

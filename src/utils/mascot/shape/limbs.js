@@ -16,11 +16,13 @@ import { LEAF, MOONLIGHT, ROSE } from './paints';
 export const attach = (pieces, { z, joint, ...root }) =>
   pieces.map((piece, index) => {
     const side = root.side ?? 1;
+    // An arm folded inwards is raised by turning the other way.
+    const hand = joint === 'arms' && (root.angle ?? 0) > 0 ? -1 : 1;
     return {
       ...piece,
       form: place(piece.form, root),
       z: z + index * 0.035,
-      joint: joint && { name: joint, side, x: root.x * side, y: root.y },
+      joint: joint && { name: joint, side: side * hand, x: root.x * side, y: root.y },
     };
   });
 
@@ -66,7 +68,7 @@ function earOf({ ears, colours }) {
         pieces: [
           {
             colour: colours.marking,
-            form: curve([0, -0.06, 0.07], [0, 0.2, 0.1], [0.27, 0.2, 0.115], 12),
+            form: curve([0, -0.06, 0.07], [0, 0.2, 0.1], [0.23, 0.2, 0.11], 12),
           },
         ],
       };
@@ -204,27 +206,27 @@ function tailOf({ tail, colours }) {
   }
 }
 
-/** @type {(look: Look, body: Ball, scale: number) => Puff[]} */
-export function tailPuffs(look, body, scale) {
-  const [x, y, z] = rimPoint(body, 2.1);
+/** @type {(look: Look, body: Ball, scale: number, root: number) => Puff[]} */
+export function tailPuffs(look, body, scale, root) {
+  const [x, y, z] = rimPoint(body, root);
   return attach(tailOf(look), {
     x: x - 0.02,
     y,
-    z: z - 0.2,
+    z: z - 0.09,
     scale,
     side: look.side,
     joint: 'tail',
   });
 }
 
-/** @type {(look: Look, root: { x: number, y: number, z: number, angle: number }) => Puff[]} */
+/** @type {(look: Look, root: { x: number, y: number, z: number, angle: number, scale?: number }) => Puff[]} */
 export const armPuffs = ({ colours }, root) =>
   bothSides((side) =>
     attach(
       [
         {
           colour: colours.coat,
-          form: curve([0, -0.02, 0.07], [0, 0.06, 0.078], [0, 0.13, 0.066], 4),
+          form: curve([0, 0, 0.072], [0, 0.05, 0.078], [0, 0.1, 0.068], 3),
         },
       ],
       {

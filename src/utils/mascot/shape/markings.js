@@ -1,5 +1,5 @@
 import { eyeLatitude } from './face';
-import { around, bothSides, curve, oval, radial } from './forms';
+import { around, bothSides, curve, oval, radial, sparkle } from './forms';
 
 /** @import { Look } from '../look' */
 /** @import { Form, Mark } from './types' */
@@ -28,21 +28,18 @@ export function headMarkings(look) {
         crown * (0.72 + 0.1 * size) + 0.2 * abs(cos(angle * (count + 1)));
       return [mark(radial((count + 1) * 20, edge), marking, 0, PI / 2)];
     }
-    case 'hood': {
-      const tall = look.stage === 'egg' || look.stage === 'child' ? 0.52 : 0.68;
-      /** @type {Form} */
-      const face = oval(0.94, tall, 64).map(([, , x, y]) => {
-        const peak = y > 0 ? 0.075 * (count - 2) * exp(-abs(x) * 7) : 0;
-        return [0, 0, x, y - peak];
-      });
+    case 'stars':
       return [
-        mark(face, colours.cream, 0, eyes - 0.02, 2),
-        ...bothSides((hand) => [
-          mark(oval(0.15 * size), marking, hand * 0.85, eyes + tall + 0.1),
-          mark(oval(0.09 * size), marking, hand * 1.2, eyes + tall - 0.26),
-        ]),
-      ];
-    }
+        [0.6, 0.6, 0.2],
+        [-0.5, 0.7, 0.16],
+        [-0.88, 0.42, 0.14],
+        [0.96, 0.3, 0.12],
+        [0.12, 0.92, 0.12],
+      ]
+        .slice(0, count)
+        .map(([longitude, latitude, radius]) =>
+          mark(sparkle(radius * size), marking, longitude * side, latitude + eyes),
+        );
     case 'spots':
       return [
         [0.8, 0.66, 0.26],
@@ -90,9 +87,21 @@ export function headMarkings(look) {
   }
 }
 
-/** @type {(look: Look) => Mark[]} The band around an egg's foot, which the baby keeps. */
-export function hemMarkings({ colours, pattern, stage }) {
-  const reach = stage === 'egg' ? 0.86 : 0.74;
+/** @type {(look: Look) => Mark[]} A pale, heart-shaped face. */
+export function maskMarkings(look) {
+  if (!look.pattern.mask) return [];
+  const height = look.stage === 'egg' || look.stage === 'child' ? 0.5 : 0.62;
+  /** @type {Form} */
+  const face = oval(0.94, height, 64).map(([, , x, y]) => {
+    const peak = y > 0 ? 0.06 * (look.pattern.count - 1) * exp(-abs(x) * 6) : 0;
+    return [0, 0, x, y - peak];
+  });
+  return [mark(face, look.colours.cream, 0, eyeLatitude(look) - 0.05, 2)];
+}
+
+/** @type {(look: Look) => Mark[]} The band around an egg's foot. */
+export function hemMarkings({ colours, pattern }) {
+  const reach = 0.77;
   const repeats = pattern.count * 2 + 2;
   /** @type {Record<Look['pattern']['hem'], (angle: number) => number>} */
   const ripples = {
@@ -106,12 +115,12 @@ export function hemMarkings({ colours, pattern, stage }) {
     radial(repeats * 8, (angle) => reach + extra + ripples[pattern.hem](angle));
   const hem = mark(band(0), colours.marking, 0, -PI / 2, 2);
 
-  if (pattern.hem !== 'dots') return [mark(band(0.07), colours.accent, 0, -PI / 2), hem];
+  if (pattern.hem !== 'dots') return [mark(band(0.07), colours.cream, 0, -PI / 2), hem];
   const dot = oval(0.075, 0.062, 16);
   return [
     hem,
     ...[-1, -0.5, 0, 0.5, 1].map((longitude) =>
-      mark(dot, colours.cream, longitude, reach - 0.1 - PI / 2, 3),
+      mark(dot, colours.coat, longitude, reach - 0.1 - PI / 2, 3),
     ),
   ];
 }
@@ -120,5 +129,5 @@ export function hemMarkings({ colours, pattern, stage }) {
 export const bellyMarkings = ({ colours, stage }) => [
   stage === 'adult'
     ? mark(oval(0.62, 0.66, 36), colours.cream, 0, -0.12)
-    : mark(oval(0.5, 0.4, 36), colours.cream, 0, -0.88),
+    : mark(oval(0.42, 0.33, 36), colours.cream, 0, -0.86),
 ];

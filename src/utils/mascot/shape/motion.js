@@ -9,6 +9,9 @@
 
 const { PI, abs, sin } = Math;
 
+/** The mascot moves gently, and 30 frames a second spares the battery. */
+export const FRAME_MS = 1000 / 30;
+
 /** @type {Movement} */
 const UPRIGHT = {
   lift: 0,
@@ -133,26 +136,29 @@ const isBlinking = (/** @type {number} */ elapsed) =>
   elapsed % 4300 > 4160 || elapsed % 9700 > 9560;
 
 /**
- * @param {object} moment
+ * @param {object} moment Times are in milliseconds.
  * @param {Feeling} moment.feeling
  * @param {boolean} moment.still
- * @param {number} moment.elapsed Milliseconds since the figure appeared.
- * @param {ReactionKind | null} moment.reaction
- * @param {number} moment.reactionElapsed
+ * @param {{ kind: ReactionKind, startedAt: number } | null} moment.reaction
+ * @param {number} moment.since When the figure appeared.
+ * @param {number} moment.now
  * @returns {Pose}
  */
-export function poseAt({ feeling, still, elapsed, reaction, reactionElapsed }) {
-  const pose = { ...restingPose(feeling, reaction) };
+export function poseAt({ feeling, still, reaction, since, now }) {
+  const pose = { ...restingPose(feeling, reaction?.kind) };
   if (still) return pose;
 
-  const idle = idleMovement(elapsed / 1000);
+  const idle = idleMovement((now - since) / 1000);
   const acted = reaction
-    ? reactionMovement(reaction, reactionElapsed / REACTIONS[reaction].duration)
+    ? reactionMovement(
+        reaction.kind,
+        (now - reaction.startedAt) / REACTIONS[reaction.kind].duration,
+      )
     : UPRIGHT;
   for (const name of /** @type {(keyof Movement)[]} */ (Object.keys(UPRIGHT))) {
     pose[name] += idle[name] * FEELINGS[feeling].energy + acted[name];
   }
-  if (!reaction && isBlinking(elapsed)) pose.eyes = 'shut';
+  if (!reaction && isBlinking(now - since)) pose.eyes = 'shut';
   return pose;
 }
 

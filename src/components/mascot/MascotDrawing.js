@@ -1,0 +1,46 @@
+import { memo, useId } from 'react';
+import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import { DRAWING_SCALE, SHADING, mascotDrawing } from '../../utils/mascot/shape/drawing';
+import { OUTLINE } from '../../utils/mascot/shape/figure';
+import { restingPose } from '../../utils/mascot/shape/motion';
+
+/** @import { Feeling } from '../../utils/mascot/growth' */
+/** @import { Look } from '../../utils/mascot/look' */
+/** @import { ReactionKind } from '../../utils/mascot/shape/types' */
+
+const VIEW_BOX = [-1, -1, 2, 2].map((edge) => edge * DRAWING_SCALE).join(' ');
+
+export const MascotDrawing = memo(
+  /** @param {{ look: Look, feeling: Feeling, reaction?: ReactionKind, size: number }} props */
+  function MascotDrawing({ look, feeling, reaction, size }) {
+    const shadingId = useId();
+    const { ink, shade } = look.colours;
+
+    return (
+      <Svg width={size} height={size} viewBox={VIEW_BOX}>
+        <Defs>
+          <RadialGradient id={shadingId} cx="40%" cy="32%" r="72%">
+            <Stop offset={0} stopColor="#ffffff" stopOpacity={0.2} />
+            <Stop offset={0.45} stopColor="#ffffff" stopOpacity={0} />
+            <Stop offset={0.5} stopColor={shade} stopOpacity={0} />
+            <Stop offset={1} stopColor={shade} stopOpacity={0.4} />
+          </RadialGradient>
+        </Defs>
+        {mascotDrawing(look, restingPose(feeling, reaction)).map(
+          ({ path, fill, outlined }, index) => (
+            <Path
+              key={index}
+              d={path}
+              fill={fill === SHADING ? `url(#${shadingId})` : fill}
+              {...(outlined && {
+                stroke: ink,
+                strokeWidth: OUTLINE * DRAWING_SCALE,
+                strokeLinejoin: 'round',
+              })}
+            />
+          ),
+        )}
+      </Svg>
+    );
+  },
+);

@@ -1,0 +1,20 @@
+/** @import { Feeling } from '../../utils/mascot/growth' */
+/** @import { Look } from '../../utils/mascot/look' */
+/** @import { ReactionKind } from '../../utils/mascot/shape/types' */
+
+/**
+ * @typedef {{ kind: ReactionKind, id: number }} Reaction
+ * @typedef {Reaction & { startedAt: number }} PlayingReaction
+ *
+ * @typedef {object} Showing What a 3D scene is asked to show.
+ * @property {Look} look
+ * @property {Feeling} feeling
+ * @property {PlayingReaction | null} reaction
+ * @property {boolean} still
+ * @property {number} size
+ *
+ * @typedef {Showing & { backdrop?: string, onDrawn: () => void, onFailed: () => void }} SceneProps
+ * @typedef {import('react').ComponentType<SceneProps>} Scene
+ */
+
+export {};
