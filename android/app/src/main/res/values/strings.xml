@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">IdolFanCompanion</string>
+    <string name="app_name">Idol Fan</string>
 </resources>

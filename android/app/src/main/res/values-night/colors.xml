@@ -1,0 +1,3 @@
+<resources>
+    <color name="agency_accent">#B9A8FF</color>
+</resources>
