@@ -1,0 +1,82 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import plist from 'plist';
+import xcode from 'xcode';
+import { fromRoot, readText } from './project';
+
+const APP = 'ios/IdolFanCompanion';
+const info = plist.parse(readText(`${APP}/Info.plist`));
+const project = xcode.project(fromRoot(`${APP}.xcodeproj/project.pbxproj`)).parseSync();
+
+function filesOf(phase) {
+  return phase.files.map(({ value }) => {
+    const { fileRef } = project.pbxBuildFileSection()[value];
+    return project.pbxFileReferenceSection()[fileRef].path.replaceAll('"', '');
+  });
+}
+
+const resources = filesOf(project.pbxResourcesBuildPhaseObj());
+
+test('every file that Xcode builds or copies exists', () => {
+  const files = [...filesOf(project.pbxSourcesBuildPhaseObj()), ...resources];
+  expect(files.filter((file) => !existsSync(fromRoot('ios', file)))).toEqual([]);
+});
+
+test('the fonts and the privacy manifest are copied into the app', () => {
+  expect(resources.map((file) => path.basename(file))).toEqual(
+    expect.arrayContaining([...info.UIAppFonts, 'PrivacyInfo.xcprivacy']),
+  );
+});
+
+test('notifications are the only permission', () => {
+  expect(Object.keys(info).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
+  expect(readText('ios/Podfile')).toContain("setup_permissions(['Notifications'])");
+});
+
+test('a release allows no plain HTTP, and declares no tracking or collection', () => {
+  expect(info.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: false,
+  });
+  expect(plist.parse(readText(`${APP}/PrivacyInfo.xcprivacy`))).toMatchObject({
+    NSPrivacyTracking: false,
+    NSPrivacyCollectedDataTypes: [],
+  });
+});
+
+test('the icon is 1024 pixels square and has no alpha channel', () => {
+  const png = readFileSync(fromRoot(`${APP}/Images.xcassets/AppIcon.appiconset/icon.png`));
+  const header = { width: png.readUInt32BE(16), height: png.readUInt32BE(20), colours: png[25] };
+  const RGB = 2;
+  expect(header).toEqual({ width: 1024, height: 1024, colours: RGB });
+});
+
+describe('the check before a build', () => {
+  const PUBLIC = 'https://fans.example/content/manifest.json';
+
+  function check({ pods = 'ViroKit', ...settings }) {
+    const SRCROOT = mkdtempSync(path.join(tmpdir(), 'pods-'));
+    writeFileSync(path.join(SRCROOT, 'Podfile.lock'), pods);
+    const build = { CONFIGURATION: 'Release', PLATFORM_NAME: 'iphoneos', ...settings };
+    const { status, stderr } = spawnSync(fromRoot('ios/check-release.sh'), {
+      env: { PATH: process.env.PATH, SRCROOT, ...build },
+      encoding: 'utf8',
+    });
+    rmSync(SRCROOT, { recursive: true });
+    return status === 0 ? 'passed' : stderr;
+  }
+
+  test.each([
+    [{ CONFIGURATION: 'Debug' }, 'passed'],
+    [{ CONTENT_URL: PUBLIC }, 'passed'],
+    [{}, 'Export CONTENT_URL'],
+    [{ CONTENT_URL: 'http://fans.example/manifest.json' }, 'Export CONTENT_URL'],
+    [{ CONTENT_URL: 'https://localhost:4173/manifest.json' }, 'must not be this computer'],
+    [{ CONTENT_URL: PUBLIC, pods: 'RNSVG' }, 'installed for the simulator'],
+    [{ CONTENT_URL: PUBLIC, pods: 'RNSVG', PLATFORM_NAME: 'iphonesimulator' }, 'passed'],
+  ])('%j: %s', (settings, outcome) => {
+    expect(check(settings)).toContain(outcome);
+  });
+});

@@ -1,0 +1,20 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { XMLParser } from 'fast-xml-parser';
+
+export const fromRoot = (...parts) => path.resolve(__dirname, '../..', ...parts);
+
+export const readText = (file) => readFileSync(fromRoot(file), 'utf8');
+
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+  isArray: (name, _path, _isLeaf, isAttribute) =>
+    !isAttribute && ['uses-permission', 'uses-feature', 'exclude', 'domain'].includes(name),
+});
+
+/** Attributes lose their prefix: `android:name` is `name`, and `tools:node` is `node`. */
+export const parseXml = (text) => parser.parse(text);
+
+export const dependencies = Object.keys(JSON.parse(readText('package.json')).dependencies);

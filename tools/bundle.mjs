@@ -1,0 +1,48 @@
+// Makes each phone's release bundle and compiles it to Hermes bytecode. It needs no SDK.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, rmSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const ROOT = fileURLToPath(new URL('..', import.meta.url));
+const OUTPUT = 'dist/native';
+/** @type {Record<string, string>} */
+const HERMESC = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+/** @type {(command: string, args: string[]) => void} */
+const run = (command, args) =>
+  execFileSync(command, args, { cwd: ROOT, stdio: ['ignore', 'ignore', 'inherit'] });
+
+rmSync(path.join(ROOT, OUTPUT), { recursive: true, force: true });
+mkdirSync(path.join(ROOT, OUTPUT), { recursive: true });
+
+for (const platform of ['ios', 'android']) {
+  const script = `${OUTPUT}/${platform}.js`;
+  const bytecode = `${OUTPUT}/${platform}.hbc`;
+  run(process.execPath, [
+    'node_modules/react-native/cli.js',
+    'bundle',
+    '--entry-file=index.js',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${script}`,
+    `--sourcemap-output=${script}.map`,
+    `--assets-dest=${OUTPUT}/${platform}`,
+  ]);
+  // With a source map asked for, as in the phone builds, debug data stays out of the bytecode.
+  run(path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC[process.platform]), [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-output-source-map',
+    `-out=${bytecode}`,
+    script,
+  ]);
+  const kilobytes = Math.round(statSync(path.join(ROOT, bytecode)).size / 1000);
+  console.log(`${bytecode}  ${kilobytes} kB`);
+}
