@@ -1,0 +1,33 @@
+// Writes the list that the Licences screen shows. With --check, fails if it is out of date.
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import groupBy from 'lodash/groupBy.js';
+import { format, resolveConfig } from 'prettier';
+import { noticeOf } from './notice.mjs';
+import { ROOT, shippedPackageFolders } from './shipped.mjs';
+
+const LIST = 'src/screens/settings/licences.json';
+const filepath = path.join(ROOT, LIST);
+
+const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
+
+const notices = (await shippedPackageFolders()).map(noticeOf);
+const licences = Object.values(groupBy(notices, ({ licence, text }) => `${licence} ${text}`)).map(
+  (alike) => ({
+    packages: [...new Set(alike.map(({ name }) => name))],
+    licence: alike[0].licence,
+    text: alike[0].text,
+  }),
+);
+const json = await format(JSON.stringify(licences), {
+  ...(await resolveConfig(filepath)),
+  filepath,
+});
+
+if (!options.check) {
+  writeFileSync(filepath, json);
+} else if (readFileSync(filepath, 'utf8') !== json) {
+  console.error(`${LIST} is out of date. Run: node tools/licences/index.mjs`);
+  process.exitCode = 1;
+}
