@@ -8,6 +8,8 @@ import { MascotDrawing } from './MascotDrawing';
 /** @import { Movement } from '../../utils/mascot/shape/motion' */
 /** @import { PlayingReaction, Showing } from './types' */
 
+/** @type {object | undefined} Without it a browser paints every path again for each frame. */
+const MOVING = Platform.select({ web: { willChange: 'transform' } });
 const KEYFRAMES = Array.from({ length: 31 }, (_, index) => index / 30);
 
 /**
@@ -74,7 +76,9 @@ export function FlatMascot({ look, feeling, reaction, still, size }) {
           fill={`url(#${shadowId})`}
         />
       </Svg>
-      <Animated.View style={[StyleSheet.absoluteFill, { transform: animation?.transform ?? [] }]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, animation && [MOVING, { transform: animation.transform }]]}
+      >
         <MascotDrawing look={look} feeling={feeling} reaction={reaction?.kind} size={size} />
       </Animated.View>
     </>

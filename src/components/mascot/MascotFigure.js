@@ -45,7 +45,13 @@ export function MascotFigure({
       {Scene && (
         <View testID="mascot-3d" style={[StyleSheet.absoluteFill, !drawn && styles.warmingUp]}>
           <SceneBoundary onFailed={onFailed}>
-            <Scene {...showing} backdrop={backdrop} onDrawn={onDrawn} onFailed={onFailed} />
+            <Scene
+              {...showing}
+              still={still || !drawn}
+              backdrop={backdrop}
+              onDrawn={onDrawn}
+              onFailed={onFailed}
+            />
           </SceneBoundary>
         </View>
       )}

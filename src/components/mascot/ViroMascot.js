@@ -56,16 +56,16 @@ const Limb = memo(
 /** @param {Omit<Showing, 'size'>} props */
 export function ViroMascot({ look, feeling, reaction, still }) {
   const { parts, shadow } = useMemo(() => meshOf(look), [look]);
-  const [since] = useState(Date.now);
-  const [now, setNow] = useState(since);
+  const [clock, setClock] = useState({ since: 0, now: 0 });
 
   useEffect(() => {
     if (still) return undefined;
-    const timer = setInterval(() => setNow(Date.now()), FRAME_MS);
+    const since = Date.now();
+    const timer = setInterval(() => setClock({ since, now: Date.now() }), FRAME_MS);
     return () => clearInterval(timer);
   }, [still]);
 
-  const pose = poseAt({ feeling, still, reaction, since, now });
+  const pose = poseAt({ feeling, still, reaction, ...clock });
   const [across, up] = stretchScale(pose.stretch);
 
   return (

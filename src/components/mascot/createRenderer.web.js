@@ -28,7 +28,8 @@ const vertexShader = `
   void main() {
     vec3 facing = normalize(normalMatrix * normal);
     float towardsLight = dot(facing, light);
-    vec3 deep = pow(colour, vec3(1.4)) * mix(vec3(1.0), shade, 0.3);
+    float paleness = min(colour.r, min(colour.g, colour.b));
+    vec3 deep = pow(colour, vec3(1.6)) * mix(vec3(1.0, 0.94, 0.98), shade, 0.32 * paleness * paleness);
     vec3 shaded = mix(deep, colour, smoothstep(-0.15, 0.85, towardsLight));
     float glow = 0.2 * smoothstep(0.8, 1.0, towardsLight) + 0.3 * pow(1.0 - abs(facing.z), 4.0);
     paint = vec4(mix(colour, mix(shaded, vec3(1.0), glow), lit), opacity);

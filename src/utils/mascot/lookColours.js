@@ -56,6 +56,7 @@ export function coloursOf(genes, grownWith) {
   );
   const accentHue = hue + between(genes.accentHue, 90, 270);
   const depth = between(genes.depth, 0.32, 0.74);
+  const rosyCoat = kind === 'candy' && Math.abs(hueGap(hue, 10)) < 45;
   const coats = {
     midnight: [hex(0.47 + depth * 0.14, 0.125, hue), tone(markingHue, 0.6)],
     snow: [tone(hue, 0.08), tone(markingHue, depth + 0.22)],
@@ -70,11 +71,7 @@ export function coloursOf(genes, grownWith) {
       cream: tone(hue, kind === 'snow' ? 0.3 : 0.08),
       accent: tone(accentHue, 0.72),
       iris: hex(0.66, 0.14, awayFromYellow(markingHue, 45)),
-      blush: hex(
-        kind === 'candy' && Math.abs(hueGap(hue, 0)) < 55 ? 0.86 - depth * 0.26 : 0.8,
-        0.15,
-        8,
-      ),
+      blush: rosyCoat ? hex(0.87 - depth * 0.2, 0.17, 10) : hex(0.79, 0.135, 2),
       shade: kind === 'midnight' ? hex(0.4, 0.15, hue) : tone(awayFromYellow(hue, 20), 1.15),
       ink: hex(kind === 'midnight' ? 0.26 : 0.36, 0.085, awayFromYellow(hue, 65)),
     },

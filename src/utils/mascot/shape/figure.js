@@ -76,7 +76,7 @@ export function mascotFigure(look) {
         puffs: [
           ...crestPuffs(look, head, 1),
           ...earPuffs(look, head, 1),
-          ...tailPuffs(look, head, 0.95, 2.2),
+          ...tailPuffs(look, head, 0.85, 2.24),
           ...pinPuffs(look, head),
           ...armPuffs(look, {
             x: head.radii[0] * 0.68,
@@ -91,8 +91,8 @@ export function mascotFigure(look) {
     case 'adult': {
       /** @type {Ball} */
       const body = {
-        centre: [0, GROUND + 0.31, -0.24],
-        radii: [0.3 * look.body.width, 0.28, 0.22],
+        centre: [0, GROUND + 0.31, -0.22],
+        radii: [0.3 * look.body.width, 0.28, 0.13],
         taper: 0.16,
         colour: look.colours.coat,
         marks: bellyMarkings(look),
@@ -112,7 +112,7 @@ export function mascotFigure(look) {
             z: -0.08,
             angle: -2.35,
           }),
-          ...footPuffs(look, { x: 0.16, y: GROUND + 0.07, z: -0.02, scale: 0.95 }),
+          ...footPuffs(look, { x: 0.16, y: GROUND + 0.07, z: -0.04, scale: 0.95 }),
         ],
       };
     }

@@ -2,7 +2,8 @@
 /** @typedef {[x: number, y: number, radius: number]} Bead */
 
 const { PI, abs, asin, atan2, cos, hypot, max, min, sin } = Math;
-const CAP_STEPS = 8;
+/** Enough sides for a round end to look round at the largest size. */
+const capSteps = (/** @type {number} */ radius) => Math.ceil(5 + radius * 85);
 
 /** @type {<T>(count: number, at: (fraction: number) => T) => T[]} From 0 to just short of 1. */
 export const around = (count, at) => Array.from({ length: count }, (_, index) => at(index / count));
@@ -78,12 +79,14 @@ export function sweep(beadAt, steps) {
 
   return [
     ...beads.slice(0, -1).map((bead) => rib(bead, -bead.spread)),
-    ...around(CAP_STEPS, (part) => rib(last, last.spread * (2 * part - 1))),
+    ...around(capSteps(last.radius), (part) => rib(last, last.spread * (2 * part - 1))),
     ...beads
       .slice(1)
       .reverse()
       .map((bead) => rib(bead, bead.spread)),
-    ...around(CAP_STEPS, (part) => rib(first, first.spread + 2 * part * (PI - first.spread))),
+    ...around(capSteps(first.radius), (part) =>
+      rib(first, first.spread + 2 * part * (PI - first.spread)),
+    ),
   ];
 }
 

@@ -52,7 +52,7 @@ function earOf({ ears, colours }) {
         root: 0.48,
         lean: 0.26,
         pieces: [
-          { ...lined, form: curve([0, -0.05, 0.06], [-0.01, 0.14, 0.135], [0.02, 0.27, 0.08]) },
+          { ...lined, form: curve([0, -0.05, 0.06], [-0.01, 0.14, 0.135], [0.02, 0.25, 0.08]) },
         ],
       };
     case 'bear':

@@ -83,7 +83,7 @@ export const REACTIONS = {
     eyes: 'shut',
     mouth: 'frowning',
     move: (t) => ({
-      turn: 0.26 * sin(t * 4 * PI),
+      turn: 0.22 * sin(t * 4 * PI),
       tilt: -0.04 * sin(t * 4 * PI),
       crest: 0.3 * sin(t * 4 * PI),
     }),
@@ -93,9 +93,9 @@ export const REACTIONS = {
     eyes: 'smiling',
     mouth: 'laughing',
     move: (t) => ({
-      lift: 0.06 * abs(sin(t * 3 * PI)),
+      lift: 0.05 * abs(sin(t * 3 * PI)),
       stretch: -0.1 * (1 - abs(sin(t * 3 * PI))) ** 2,
-      turn: 0.2 * sin(t * 2 * PI),
+      turn: 0.1 * sin(t * 2 * PI),
       arms: 0.8,
       wings: 0.18 * sin(t * 12 * PI),
       tail: 0.3 * sin(t * 9 * PI),
@@ -123,7 +123,7 @@ const idleMovement = (seconds) => ({
   lift: 0,
   stretch: 0.018 * sin(seconds * 1.9),
   tilt: 0.022 * sin(seconds * 0.8),
-  turn: 0.17 * sin(seconds * 0.53),
+  turn: 0.15 * sin(seconds * 0.53),
   ears: 0.05 * sin(seconds * 1.9) + 0.12 * sin(seconds * 0.45) ** 41,
   arms: 0.08 * sin(seconds * 1.9),
   tail: 0.12 * sin(seconds * 2.6),
@@ -163,4 +163,4 @@ export function poseAt({ feeling, still, reaction, since, now }) {
 }
 
 /** @type {(stretch: number) => [across: number, up: number]} What is pressed down bulges. */
-export const stretchScale = (stretch) => [1 - stretch * 0.6, 1 + stretch];
+export const stretchScale = (stretch) => [1 - stretch * 0.45, 1 + stretch];

@@ -29,7 +29,7 @@ const batWing = () =>
       const reach = y < 0 ? 1 - 0.36 * abs(sin(3 * (atan2(y, x) + PI))) : 1;
       return [0, 0, 0.27 * x * reach, 0.17 * y * reach];
     }),
-    { x: 0.27, y: 0.1, angle: 0.2 },
+    { x: 0.25, y: 0.1, angle: 0.2 },
   );
 
 /** @type {() => Form} Flares towards its hem. */
@@ -55,7 +55,7 @@ const REGALIA = {
     collar: paint.LILAC,
     wing: () => [
       { form: batWing(), colour: paint.DUSK },
-      { form: place(sparkle(0.07), { x: 0.37, y: 0.15 }), colour: paint.MOONLIGHT },
+      { form: place(sparkle(0.07), { x: 0.35, y: 0.15 }), colour: paint.MOONLIGHT },
     ],
   },
   play: {
@@ -91,9 +91,9 @@ export function regaliaPuffs(look, { centre: [, y, z] }) {
     ...bothSides((side) =>
       attach(wing(), { x: 0.2, y: y + 0.02, z: z - 0.23, side, joint: 'wings' }),
     ),
-    ...attach([{ form: scarf, colour: collar }], { x: 0, y: y + 0.09, z: -0.005 }),
+    ...attach([{ form: scarf, colour: collar }], { x: 0, y: y + 0.09, z: -0.04 }),
     ...(trait === 'reader'
-      ? attach(openBook(), { x: 0, y: y - 0.085, z: 0.05, scale: 0.9 })
-      : attach([charm], { x: 0, y: y + 0.02, z: 0.05 })),
+      ? attach(openBook(), { x: 0, y: y - 0.085, z: 0, scale: 0.9 })
+      : attach([charm], { x: 0, y: y + 0.02, z: 0 })),
   ];
 }

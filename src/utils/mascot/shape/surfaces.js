@@ -14,12 +14,11 @@ import { oval } from './forms';
 
 const { PI, asin, ceil, cos, hypot, max, min, sign, sin } = Math;
 
-/** Rings are given by their angle from the front. The back is barely seen, so it gets few. */
-const BALL_RINGS = [0, 0.22, 0.44, 0.66, 0.88, 1.1, 1.32, PI / 2, 1.82, 2.1, 2.6, PI];
-const BALL_OUTLINE_RINGS = [1.1, 1.34, PI / 2, 1.8, 2.04, 2.5, PI];
+/** Rings are given by their angle from the front. The mascot never turns far, so it has no back. */
+const BALL_RINGS = [0, 0.26, 0.52, 0.78, 1.04, 1.3, PI / 2, 1.84, 2.1];
+const HULL_RINGS = [2.3, 2.05, 1.8, PI / 2, 1.34, 1.1];
 const LINING_RING = asin(LINING);
-const PUFF_RINGS = [LINING_RING, 1.08, PI / 2, 2.2, PI];
-const PUFF_OUTLINE_RINGS = [1.08, PI / 2, 2.2, PI];
+const PUFF_RINGS = [LINING_RING, 1.08, PI / 2];
 const BALL_RIBS = 56;
 const PUFF_DEPTH = 0.03;
 /** A mark's flat triangles dip into the ball between rings, by less than it is raised. */
@@ -78,19 +77,19 @@ export function markSurface(ball, { form, colour, at, layer }, lit) {
   return { rings, material: solid(colour, lit) };
 }
 
-/**
- * A slightly larger copy turned inside out shows only round the edge, as an outline.
- *
- * @type {(rings: Vertex[][], ink: string) => Surface}
- */
-const outline = (rings, ink) => ({ rings: [...rings].reverse(), material: solid(ink, false) });
-
 /** @type {(ball: Ball, ink: string) => Surface[]} */
-export const ballSurfaces = (ball, ink) => [
-  { rings: ballRings(swollen(ball, -OUTLINE / 2), BALL_RINGS), material: solid(ball.colour, true) },
-  outline(ballRings(swollen(ball, OUTLINE * 0.6), BALL_OUTLINE_RINGS), ink),
-  ...ball.marks.map((mark) => markSurface(ball, mark, true)),
-];
+export function ballSurfaces(ball, ink) {
+  const [inner, outer] = [swollen(ball, -OUTLINE / 2), swollen(ball, OUTLINE * 0.6)];
+  const brim = [swollen(ball, -OUTLINE), outer].flatMap((edge) => ballRings(edge, [PI / 2]));
+  return [
+    { rings: ballRings(inner, BALL_RINGS), material: solid(ball.colour, true) },
+    // A larger copy turned inside out shows only round the edge, and outlines it from any angle.
+    { rings: ballRings(outer, HULL_RINGS), material: solid(ink, false) },
+    // The brim carries the outline across whatever is close behind.
+    { rings: brim, material: solid(ink, false) },
+    ...ball.marks.map((mark) => markSurface(ball, mark, true)),
+  ];
+}
 
 /** @type {(form: Form) => Vector[]} */
 const edgeNormals = (form) =>
@@ -114,7 +113,7 @@ export function puffSurfaces({ form, colour, lining, z }, ink) {
           [
             rib[0] + (rib[2] - rib[0]) * reach + normal[0] * offset,
             rib[1] + (rib[3] - rib[1]) * reach + normal[1] * offset,
-            z + (PUFF_DEPTH + swell / 2) * height,
+            z + PUFF_DEPTH * height,
           ],
           unit(normal[0] * reach * reach, normal[1] * reach * reach, height),
         ];
@@ -124,6 +123,9 @@ export function puffSurfaces({ form, colour, lining, z }, ink) {
   return [
     { rings: rings([0, LINING_RING], -OUTLINE / 2), material: solid(lining ?? colour, true) },
     { rings: rings(PUFF_RINGS, -OUTLINE / 2), material: solid(colour, true) },
-    outline(rings(PUFF_OUTLINE_RINGS, OUTLINE / 2), ink),
+    {
+      rings: [-OUTLINE / 2, OUTLINE / 2].flatMap((swell) => rings([PI / 2], swell)),
+      material: solid(ink, false),
+    },
   ];
 }

@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+import { TRAITS } from '../growth';
+import { mascotLook } from '../look';
+import { mascotDrawing } from './drawing';
+import { mascotMesh, partPose } from './mesh';
+import { REACTIONS, poseAt, restingPose, stretchScale } from './motion';
+import { GROUND } from './staging';
+
+const FEELINGS = ['happy', 'calm', 'hungry', 'glum'];
+const looks = fc
+  .record({
+    seed: fc.maxSafeNat(),
+    grownWith: fc.array(fc.constantFrom(...TRAITS), { maxLength: 3 }),
+  })
+  .map(mascotLook);
+const poses = fc
+  .record({
+    feeling: fc.constantFrom(...FEELINGS),
+    kind: fc.constantFrom(...Object.keys(REACTIONS)),
+    now: fc.nat(600_000),
+    ago: fc.nat(1500),
+  })
+  .map(({ feeling, kind, now, ago }) =>
+    poseAt({ feeling, still: false, reaction: { kind, startedAt: now - ago }, since: 0, now }),
+  );
+
+const turned = (a, b, angle) => [
+  a * Math.cos(angle) - b * Math.sin(angle),
+  a * Math.sin(angle) + b * Math.cos(angle),
+];
+
+function furthestFromCentre(parts, pose) {
+  const [across, up] = stretchScale(pose.stretch);
+  let furthest = 0;
+  for (const part of parts) {
+    const { angle } = partPose(part, pose);
+    for (const vertex of part.geometry.vertices) {
+      const limb = turned(vertex[0], vertex[1], angle);
+      const [x, y] = turned(
+        (limb[0] + part.origin[0]) * across,
+        (limb[1] + part.origin[1]) * up,
+        pose.tilt,
+      );
+      const [seenX] = turned(x, vertex[2] * across, -pose.turn);
+      furthest = Math.max(furthest, Math.hypot(seenX, y + GROUND + pose.lift));
+    }
+  }
+  return furthest;
+}
+
+it('is well formed, and light enough for a phone', () => {
+  fc.assert(
+    fc.property(looks, (look) => {
+      const geometries = mascotMesh(look).parts.map((part) => part.geometry);
+      for (const { vertices, normals, submeshes } of geometries) {
+        expect(normals).toHaveLength(vertices.length);
+        expect(vertices.flat().every(Number.isFinite)).toBe(true);
+        expect(normals.every((normal) => Math.abs(Math.hypot(...normal) - 1) < 1e-6)).toBe(true);
+        expect(submeshes.every(({ indices }) => indices.every((index) => index in vertices))).toBe(
+          true,
+        );
+      }
+      expect(geometries.flatMap(({ vertices }) => vertices).length).toBeLessThan(12_000);
+    }),
+    { numRuns: 12 },
+  );
+});
+
+it('stays inside its round stage, whatever it does', () => {
+  fc.assert(
+    fc.property(looks, fc.array(poses, { minLength: 6, maxLength: 6 }), (look, moments) => {
+      const { parts } = mascotMesh(look);
+      for (const pose of moments) expect(furthestFromCentre(parts, pose)).toBeLessThan(1);
+    }),
+    { numRuns: 20 },
+  );
+});
+
+it('shows one pair of eyes and one mouth in every pose', () => {
+  const { parts } = mascotMesh(mascotLook({ seed: 1, grownWith: [] }));
+  fc.assert(
+    fc.property(
+      fc.oneof(poses, fc.constantFrom(...FEELINGS.map((feeling) => restingPose(feeling)))),
+      (pose) => {
+        const shown = parts.filter((part) => partPose(part, pose).visible);
+        expect(shown.filter((part) => part.eyes)).toHaveLength(1);
+        expect(shown.filter((part) => part.mouth)).toHaveLength(1);
+      },
+    ),
+  );
+});
+
+it('has the colours of the flat drawing, which stays small', () => {
+  const pose = restingPose('happy');
+  fc.assert(
+    fc.property(looks, (look) => {
+      const layers = mascotDrawing(look, pose);
+      const painted = mascotMesh(look)
+        .parts.filter((part) => partPose(part, pose).visible)
+        .flatMap((part) => part.geometry.submeshes.map(({ material }) => material.colour));
+
+      expect(new Set(painted)).toEqual(
+        new Set(layers.map(({ fill }) => fill).filter((fill) => fill[0] === '#')),
+      );
+      expect(layers.length).toBeLessThan(55);
+    }),
+    { numRuns: 12 },
+  );
+});

@@ -1,0 +1,132 @@
+import { readFileSync, readdirSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { createElement } from 'react';
+
+/**
+ * Stands in for Viro's native side only, so that Viro's own JavaScript runs. A test file needs
+ * `installViro()`, and this at its top:
+ *
+ *   jest.mock('react-native/Libraries/ReactNative/requireNativeComponent', () => ({
+ *     __esModule: true,
+ *     default: require('…/test/fakes/viro').requireNativeComponent,
+ *   }));
+ */
+
+const IOS_SOURCE = join(dirname(require.resolve('@reactvision/react-viro/package.json')), 'ios');
+/** The only views that may be mounted, by their managers. None of them starts AR or a camera. */
+const MANAGERS = {
+  VRT3DSceneNavigator: 'VRT3DSceneNavigatorManager.mm',
+  VRTScene: 'VRTSceneManager.mm',
+  VRTCamera: 'VRTCameraManager.mm',
+  VRTAmbientLight: 'VRTLightManager.mm',
+  VRTDirectionalLight: 'VRTLightManager.mm',
+  VRTViewContainer: 'VRTViewContainerManager.mm',
+  VRTQuad: 'VRTQuadManager.mm',
+  VRTGeometry: 'VRTGeometryManager.mm',
+};
+/** Read by Viro's JavaScript, which then passes them down with the rest. */
+const SCRIPT_PROPS = ['children', 'ref', 'style', 'initialScene', 'viroAppProps', 'active'];
+const MATERIAL_RULES = {
+  lightingModel: (value) => ['Phong', 'Blinn', 'Lambert', 'Constant', 'PBR'].includes(value),
+  cullMode: (value) => ['None', 'Back', 'Front'].includes(value),
+  blendMode: (value) => ['None', 'Alpha', 'Add'].includes(value),
+  diffuseColor: Number.isInteger,
+  alpha: (value) => value >= 0 && value <= 1,
+};
+
+const emptyState = () => ({
+  materials: new Map(),
+  animations: new Set(),
+  refusals: [],
+  geometryUploads: 0,
+});
+const viro = emptyState();
+
+/** Kept as well as thrown, since the app answers a throw by quietly going flat. */
+function insist(condition, complaint) {
+  if (condition) return;
+  viro.refusals.push(complaint);
+  throw new Error(complaint);
+}
+
+function exportedProps(view) {
+  const file = readdirSync(IOS_SOURCE, { recursive: true }).find((path) =>
+    path.endsWith(MANAGERS[view]),
+  );
+  const source = readFileSync(join(IOS_SOURCE, file), 'utf8');
+  return [...source.matchAll(/RCT_\w+_VIEW_PROPERTY\((\w+)/g)].map(([, name]) => name);
+}
+
+const isVector = (value, length) => value?.length === length && value.every(Number.isFinite);
+
+function checkGeometry({ vertices, normals, texcoords, triangleIndices, materials }) {
+  viro.geometryUploads += 1;
+  for (const [list, length] of [
+    [vertices, 3],
+    [normals, 3],
+    [texcoords, 2],
+  ]) {
+    insist(list?.length > 0 && list.length === vertices.length, 'Vertex lists differ in length');
+    insist(
+      list.every((vector) => isVector(vector, length)),
+      'Malformed vertex',
+    );
+  }
+  insist(triangleIndices.length === materials.length, 'Each submesh needs one material');
+  for (const indices of triangleIndices) {
+    insist(indices.length > 0 && indices.length % 3 === 0, 'A submesh is not whole triangles');
+    insist(
+      indices.every((index) => index in vertices),
+      'An index has no vertex',
+    );
+  }
+}
+
+export function requireNativeComponent(view, _wrapper, { nativeOnly = {} } = {}) {
+  if (!view.startsWith('VRT')) return view;
+  insist(view in MANAGERS, `Unexpected native view ${view}`);
+  const known = [...exportedProps(view), ...Object.keys(nativeOnly), ...SCRIPT_PROPS];
+
+  return function NativeView(props) {
+    for (const [name, value] of Object.entries(props)) {
+      insist(value === undefined || known.includes(name), `${view} has no prop ${name}`);
+    }
+    for (const name of ['position', 'rotation', 'scale', 'direction']) {
+      insist(!props[name] || isVector(props[name], 3), `Malformed ${name}`);
+    }
+    for (const name of props.materials ?? [])
+      insist(viro.materials.has(name), `Unknown material ${name}`);
+    insist(!props.animation || viro.animations.has(props.animation.name), 'Unknown animation');
+    if (view === 'VRTGeometry') checkGeometry(props);
+    return createElement(view, props);
+  };
+}
+
+const NATIVE_MODULES = {
+  VRTMaterialManager: {
+    setJSMaterials(materials) {
+      for (const [name, material] of Object.entries(materials)) {
+        for (const [key, value] of Object.entries(material)) {
+          insist(MATERIAL_RULES[key]?.(value), `Bad material property ${key}: ${value}`);
+        }
+        viro.materials.set(name, material);
+      }
+    },
+  },
+  VRTAnimationManager: {
+    setJSAnimations: (animations) =>
+      Object.keys(animations).forEach((name) => viro.animations.add(name)),
+  },
+  VRTCameraModule: { setSceneCamera() {}, removeSceneCamera() {} },
+};
+
+/** Animations outlast a call, because the app registers them once, on import. */
+export function installViro() {
+  Object.assign(require('react-native').NativeModules, NATIVE_MODULES);
+  return Object.assign(viro, emptyState(), { animations: viro.animations });
+}
+
+export function removeViro() {
+  for (const name of Object.keys(NATIVE_MODULES))
+    delete require('react-native').NativeModules[name];
+}
