@@ -13,7 +13,7 @@ const HERMESC = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** @type {(command: string, args: string[]) => void} */
+/** @type {(command: string, args: string[]) => unknown} */
 const run = (command, args) =>
   execFileSync(command, args, { cwd: ROOT, stdio: ['ignore', 'ignore', 'inherit'] });
 
