@@ -11,13 +11,26 @@ const SOURCE_ONLY_PACKAGES = [
   'standard-navigation',
 ];
 
-module.exports = {
+const common = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['<rootDir>/{src,test}/**/*.test.js'],
+  testEnvironment: '<rootDir>/test/support/environment.js',
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${SOURCE_ONLY_PACKAGES.join('|')})/)`],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
-  testTimeout: 60_000,
+};
+
+module.exports = {
+  // The first test of a file also pays for compiling the app.
+  testTimeout: 180_000,
+  projects: [
+    { ...common, displayName: 'ios', testMatch: ['<rootDir>/{src,test}/**/*.test.js'] },
+    {
+      ...common,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'ios', 'native'] },
+      testMatch: ['<rootDir>/test/phone/*.test.js'],
+    },
+  ],
 };

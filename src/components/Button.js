@@ -6,13 +6,14 @@ import { layout, radius, space } from './tokens';
 
 /** @typedef {import('lucide-react-native').LucideIcon} Icon */
 
-/** @type {Record<'filled' | 'soft' | 'danger' | 'raised', {ground: 'fill' | 'well' | 'card', tone: import('./Text').Tone}>} */
+/** @type {Record<'filled' | 'soft' | 'danger' | 'raised' | 'bare', {ground: 'fill' | 'well' | 'card' | 'clear', tone: import('./Text').Tone}>} */
 const LOOKS = {
   filled: { ground: 'fill', tone: 'onFill' },
   soft: { ground: 'well', tone: 'accent' },
   danger: { ground: 'well', tone: 'danger' },
-  // For the coloured background, where a filled button would vanish.
+  // These two are for the coloured background, where a filled button would vanish.
   raised: { ground: 'card', tone: 'accent' },
+  bare: { ground: 'clear', tone: 'onFill' },
 };
 
 /**
@@ -41,7 +42,10 @@ export function Button({ label, onPress, look = 'filled', icon: Icon, iconOnly, 
         !iconOnly && styles.labelled,
         grow && layout.grow,
         disabled && styles.disabled,
-        { backgroundColor: theme[ground], borderColor: theme.hairline },
+        {
+          backgroundColor: theme[ground],
+          borderColor: look === 'bare' ? theme.onFill : theme.hairline,
+        },
         look === 'raised' && { boxShadow: `0 3px 10px ${theme.shadow}` },
       ]}
     >

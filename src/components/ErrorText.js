@@ -1,11 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Text } from './Text';
 
 /** @param {{id?: string, children: string}} props */
 export function ErrorText({ id, children }) {
-  // Phones don't speak an alert that merely appears.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(children), [children]);
+  useAnnouncement(children);
   return (
     <Text id={id} role="alert" variant="label" tone="danger">
       {children}

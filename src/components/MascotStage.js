@@ -2,9 +2,9 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useAppSelector } from '../hooks/useStore';
 import { useTheme } from '../hooks/useTheme';
-import { layout } from './tokens';
+import { COLUMN_WIDTH, layout, space } from './tokens';
 import { MascotFigure } from './mascot/MascotFigure';
-import { PenlightCrowd } from './PenlightCrowd';
+import { CROWD_SPAN, PenlightCrowd } from './PenlightCrowd';
 
 /**
  * A mascot in the spotlight, at a size that suits the window.
@@ -18,9 +18,10 @@ export function MascotStage({ share, ...figure }) {
   const inForeground = useAppSelector((state) => state.device.inForeground);
   const still = useReducedMotion();
   const { spotlight } = useTheme();
-  const size = Math.round(Math.max(140, Math.min(320, height * share, width * 0.78)));
+  const room = (Math.min(width, COLUMN_WIDTH) - 2 * space.lg) / CROWD_SPAN.width;
+  const size = Math.round(Math.max(140, Math.min(room, (height * share) / CROWD_SPAN.height)));
   return (
-    <View style={[layout.centre, styles.stage]}>
+    <View style={[layout.centre, styles.stage, { height: size * CROWD_SPAN.height }]}>
       <PenlightCrowd />
       <MascotFigure
         {...figure}

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
 import { feelingOf } from '../utils/mascot/care';
 import { stageOf } from '../utils/mascot/growth';
@@ -18,6 +19,8 @@ export function PattableMascot({ care: { mascot, reaction, pat }, share }) {
   const stage = stageOf(mascot);
   const feeling = feelingOf(mascot);
   const doing = describeMascot(name, stage, reaction?.kind ?? feeling);
+  const line = reaction?.xp ? `${doing} +${reaction.xp} XP` : doing;
+  useAnnouncement(reaction && line);
   return (
     <View style={styles.block}>
       <Pressable role="button" aria-label={`Give ${name} a pat (${stage} stage)`} onPress={pat}>
@@ -37,8 +40,8 @@ export function PattableMascot({ care: { mascot, reaction, pat }, share }) {
           {STAGE_NAMES[stage]}
         </Text>
       </View>
-      <Text tone="onFill" centred aria-live="polite">
-        {reaction?.xp ? `${doing} +${reaction.xp} XP` : doing}
+      <Text tone="onFill" centred role="status">
+        {line}
       </Text>
     </View>
   );

@@ -8,7 +8,7 @@ import { layout, radius } from './tokens';
  * @param {{colour: string, size?: number}} props
  */
 export function Penlight({ colour, size = 60 }) {
-  const { outline, handle, hairline } = useTheme();
+  const { outline, handle, hairline, shine } = useTheme();
   const unit = size / 60;
   return (
     <View
@@ -21,11 +21,19 @@ export function Penlight({ colour, size = 60 }) {
       <View
         style={[
           styles.tube,
-          { width: 19 * unit, height: 42 * unit, backgroundColor: colour, borderColor: outline },
+          {
+            boxShadow: `0 0 ${9 * unit}px ${2 * unit}px ${colour}`,
+            width: 15 * unit,
+            height: 42 * unit,
+            backgroundColor: colour,
+            borderColor: outline,
+          },
         ]}
-      />
+      >
+        <View style={[styles.core, { backgroundColor: shine }]} />
+      </View>
       <View
-        style={[styles.handle, { width: 15 * unit, height: 19 * unit, backgroundColor: handle }]}
+        style={[styles.handle, { width: 17 * unit, height: 21 * unit, backgroundColor: handle }]}
       />
     </View>
   );
@@ -39,5 +47,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sm,
     borderTopRightRadius: radius.sm,
   },
-  handle: { borderBottomLeftRadius: 5, borderBottomRightRadius: 5 },
+  core: { width: '26%', height: '70%', margin: 'auto', borderRadius: radius.round },
+  handle: { borderRadius: 3, borderBottomLeftRadius: 8, borderBottomRightRadius: 8 },
 });

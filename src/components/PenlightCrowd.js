@@ -7,15 +7,15 @@ import { layout } from './tokens';
 
 /** The left half of the crowd: where each penlight is held, its lean in degrees and its length. */
 const HALF = [
-  [16, 250, -14, 58],
-  [44, 286, 12, 70],
-  [84, 296, -10, 50],
-  [36, 172, 16, 40],
-  [14, 120, -6, 28],
+  [-124, 44, -7, 50],
+  [-102, 98, -16, 52],
+  [-127, 100, -12, 34],
+  [-78, 104, -24, 30],
+  [-122, -26, -12, 30],
 ];
 const PENLIGHTS = HALF.flatMap(([x, y, lean, length]) => [
   [x, y, lean, length],
-  [360 - x, y - 6, -lean, length],
+  [-x, y - 3, -lean, length],
 ]);
 
 /** @type {(from: number, to: number) => string} That stretch of every penlight, as path data. */
@@ -31,47 +31,33 @@ const stretch = (from, to) =>
 const HANDLES = stretch(0, 0.3);
 const TUBES = stretch(0.38, 1);
 const SPARKLES = [
-  sparklePath(62, 62, 13),
-  sparklePath(84, 34, 6),
-  sparklePath(304, 48, 9),
-  sparklePath(292, 96, 5),
+  sparklePath(-96, -82, 12),
+  sparklePath(-76, -97, 5),
+  sparklePath(90, -88, 8),
+  sparklePath(107, -72, 4),
 ].join('');
 
-/** A spotlight and the crowd's penlights, drawn behind whatever shares its parent. */
+/** How much wider and taller the picture is than the round stage in its middle. */
+export const CROWD_SPAN = { width: 1.44, height: 1.12 };
+
+/** The glowing rim of a round stage and the crowd around it, behind whatever shares its parent. */
 export const PenlightCrowd = memo(function PenlightCrowd() {
   const { glow, sparkle, onFill } = useTheme();
   return (
     <View aria-hidden style={layout.decoration}>
-      <Svg width="100%" height="100%" viewBox="0 0 360 300">
+      <Svg width="100%" height="100%" viewBox="-144 -112 288 224" strokeLinecap="round">
         <Defs>
-          <RadialGradient id="spotlight">
-            <Stop offset="0.25" stopColor={sparkle} stopOpacity={0.5} />
+          <RadialGradient id="rim">
+            <Stop offset="0.88" stopColor={sparkle} stopOpacity={0.55} />
             <Stop offset="1" stopColor={sparkle} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Circle cx={180} cy={150} r={150} fill="url(#spotlight)" />
-        <Path
-          d={HANDLES}
-          stroke={onFill}
-          strokeOpacity={0.35}
-          strokeWidth={7}
-          strokeLinecap="round"
-        />
-        <Path
-          d={TUBES}
-          stroke={sparkle}
-          strokeOpacity={0.12}
-          strokeWidth={26}
-          strokeLinecap="round"
-        />
-        <Path
-          d={TUBES}
-          stroke={sparkle}
-          strokeOpacity={0.25}
-          strokeWidth={17}
-          strokeLinecap="round"
-        />
-        <Path d={TUBES} stroke={glow} strokeWidth={9} strokeLinecap="round" />
+        <Circle r={112} fill="url(#rim)" />
+        <Circle r={102} fill={glow} />
+        <Path d={HANDLES} stroke={onFill} strokeOpacity={0.4} strokeWidth={5} />
+        <Path d={TUBES} stroke={sparkle} strokeOpacity={0.12} strokeWidth={19} />
+        <Path d={TUBES} stroke={sparkle} strokeOpacity={0.28} strokeWidth={12} />
+        <Path d={TUBES} stroke={glow} strokeWidth={6.5} />
         <Path d={SPARKLES} fill={sparkle} />
       </Svg>
     </View>

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
-import { layout, radius, space, type } from './tokens';
+import { layout, radius, space, inputType } from './tokens';
 
 /** @param {{label: string, value: string, onChange: (value: string) => void}} props */
 export function SearchBox({ label, value, onChange }) {
@@ -21,7 +21,7 @@ export function SearchBox({ label, value, onChange }) {
         clearButtonMode="while-editing"
         enterKeyHint="search"
         style={[
-          type.body,
+          inputType,
           styles.input,
           { color: theme.text, backgroundColor: theme.card, borderColor: theme.hairline },
         ]}

@@ -2,7 +2,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { countCharacters } from '../utils/typedText';
 import { Field } from './Field';
-import { space, type } from './tokens';
+import { space, inputType } from './tokens';
 
 /**
  * It has no `maxLength`, which would cut an emoji in half. It counts instead.
@@ -25,7 +25,7 @@ export function TextField({ label, rule, error, ...props }) {
           {...aria}
           autoComplete="off"
           placeholderTextColor={theme.muted}
-          style={[box, type.body, props.multiline && styles.multiline, { color: theme.text }]}
+          style={[box, inputType, props.multiline && styles.multiline, { color: theme.text }]}
           {...props}
         />
       )}
@@ -34,5 +34,5 @@ export function TextField({ label, rule, error, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 76, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 68, paddingVertical: space.md, textAlignVertical: 'top' },
 });

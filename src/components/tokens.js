@@ -36,6 +36,9 @@ export const type = StyleSheet.create({
   caption: font(14, 19, '400'),
 });
 
+/** A line height pushes the text of a one-line input low on iOS. */
+export const inputType = { ...font(16, 22, '400'), lineHeight: undefined };
+
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },

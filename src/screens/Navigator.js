@@ -45,8 +45,9 @@ function Preload() {
 export function Navigator() {
   const navigation = useNavigationContainerRef();
   const [routeName, setRouteName] = useState(/** @type {string | undefined} */ (undefined));
-  const hasFan = useAppSelector((state) => state.fan.profile !== null);
+  const hasFan = useAppSelector(({ fan, device }) => fan.profile !== null && !device.savingNewFan);
   const requestedEntryId = useAppSelector((state) => state.device.requestedEntryId);
+  const showsMascot = routeName === 'Home' || routeName === 'Mascot';
   const noteRoute = () => setRouteName(navigation.getCurrentRoute()?.name);
 
   useEffect(() => {
@@ -79,7 +80,7 @@ export function Navigator() {
       {hasFan && (
         <AfterPaint>
           {routeName !== 'Calendar' && <RingingAlarm />}
-          {(routeName === 'Home' || routeName === 'Mascot') && <GrowthCelebration />}
+          {showsMascot && !requestedEntryId && <GrowthCelebration />}
           <Preload />
         </AfterPaint>
       )}

@@ -26,8 +26,8 @@ export function paletteFor(fill, dark) {
     onFill,
     /** What the background fades towards, away from its text. */
     fade: onFill === BLACK ? WHITE : BLACK,
-    spotlight: mix(fill, WHITE, 0.3),
-    glow: mix(fill, WHITE, 0.8),
+    spotlight: mix(fill, WHITE, onFill === BLACK ? 0.55 : 0.2),
+    glow: mix(fill, WHITE, 0.85),
     sparkle: contrast(fill, WHITE) < 1.25 ? mix(fill, AGENCY_COLOUR, 0.35) : WHITE,
     card,
     well,
@@ -40,8 +40,10 @@ export function paletteFor(fill, dark) {
     /** Keeps a card or a swatch apart from a ground of the same colour. */
     hairline: dark ? '#FFFFFF29' : '#17141F1F',
     outline: dark ? '#FFFFFF8C' : '#17141F80',
+    clear: 'transparent',
     shadow: '#17141F24',
     scrim: '#0B0912A6',
+    shine: '#FFFFFFB3',
     handle: dark ? '#8F8AA0' : '#3A3548',
   };
 }

@@ -34,3 +34,12 @@ export async function addEntry(page, entry) {
   await press(page, 'Save');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
+
+/** From Home, with the sample manifest. It ends on the calendar. */
+export async function alarmTheDeadline(page) {
+  await press(page, /^Calendar/);
+  await press(page, /^Tuesday 9 March 2027/);
+  await press(page, /^Ticket deadline 22:00/);
+  await toggleAlarm(page, '1 hour');
+  await press(page, 'Close');
+}

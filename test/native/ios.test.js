@@ -80,3 +80,12 @@ describe('the check before a build', () => {
     expect(check(settings)).toContain(outcome);
   });
 });
+
+test('the line of notify-kit that the Podfile patches is there, once', () => {
+  const podfile = readText('ios/Podfile');
+  const source = readText(podfile.match(/node_modules\/react-native-notify-kit[^']+/)[0]);
+  const [floating, fixed] = ['floating', 'fixed'].map(
+    (name) => podfile.match(`${name} = '(.+)'`)[1],
+  );
+  expect(source.replace(fixed, floating).split(floating)).toHaveLength(2);
+});

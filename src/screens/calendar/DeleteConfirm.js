@@ -1,12 +1,14 @@
 import { Confirm } from '../../components/Confirm';
 import { useAppDispatch } from '../../hooks/useStore';
 import { fanActions } from '../../services/store/fanSlice';
+import { saveNow } from '../../services/store/fanThunks';
 
 /** @param {{entryId: string, onDeleted: () => void, onCancel: () => void}} props */
 export function DeleteConfirm({ entryId, onDeleted, onCancel }) {
   const dispatch = useAppDispatch();
-  function remove() {
+  async function remove() {
     dispatch(fanActions.entryDeleted(entryId));
+    await dispatch(saveNow());
     onDeleted();
   }
   return (

@@ -56,9 +56,8 @@ export function EntryCarousel({ entries, index, size, onIndex }) {
           width: size.width + 2 * space.lg,
           height: heights[entries[index].id] ?? size.height,
         }}
-        renderItem={({ item, index: position }) => (
+        renderItem={({ item }) => (
           <View
-            aria-hidden={position !== index}
             style={[layout.gutter, styles.page]}
             onLayout={({
               nativeEvent: {

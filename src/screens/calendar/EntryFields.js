@@ -48,11 +48,6 @@ export function EntryFields({ draft, original, errors, now, onChange }) {
         error={errors.note}
         onChangeText={(note) => onChange({ note })}
       />
-      <ColourOptions
-        value={draft.colorHex}
-        original={original.colorHex}
-        onChange={(colorHex) => onChange({ colorHex })}
-      />
       <AlarmOptions
         timing={timingOfDraft(draft)}
         offsets={draft.offsets}
@@ -68,6 +63,11 @@ export function EntryFields({ draft, original, errors, now, onChange }) {
               : draft.offsets.filter((each) => each !== offset),
           })
         }
+      />
+      <ColourOptions
+        value={draft.colorHex}
+        original={original.colorHex}
+        onChange={(colorHex) => onChange({ colorHex })}
       />
     </>
   );

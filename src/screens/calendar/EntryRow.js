@@ -21,13 +21,7 @@ export function EntryRow({ entry, withDate, onOpen }) {
   const when = withDate ? whenText(entry) : (localSlot(entry).time ?? 'All day');
   const agencyTime = entry.source === 'official' && !withDate && agencyTimeText(entry);
   return (
-    <Touchable
-      aria-label={[entry.title, when, kind.name, agencyTime, hasAlarm && 'alarm set']
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => onOpen(entry)}
-      style={[useCardStyle(), layout.row, styles.row]}
-    >
+    <Touchable onPress={() => onOpen(entry)} style={[useCardStyle(), layout.row, styles.row]}>
       <IconDisc icon={kind.icon} colour={entry.colorHex} size={40} />
       <View style={layout.rest}>
         <Text variant="strong" numberOfLines={3}>
@@ -38,7 +32,11 @@ export function EntryRow({ entry, withDate, onOpen }) {
           {agencyTime && `\n${agencyTime}`}
         </Text>
       </View>
-      {hasAlarm && <BellRing size={20} color={accent} />}
+      {hasAlarm && (
+        <View role="img" aria-label="Alarm set">
+          <BellRing size={20} color={accent} />
+        </View>
+      )}
     </Touchable>
   );
 }

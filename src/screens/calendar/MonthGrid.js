@@ -16,7 +16,7 @@ import { plural } from '../../utils/plural';
  * @property {(date: string) => void} onSelect
  */
 
-const MAX_DOTS = 4;
+export const MAX_DOTS = 4;
 const COLUMN = 100 / 7;
 
 export const MonthGrid = memo(
@@ -59,6 +59,7 @@ export const MonthGrid = memo(
                 {entries.slice(0, MAX_DOTS).map((entry, at) => (
                   <View
                     key={at}
+                    testID="dot"
                     style={[
                       styles.dot,
                       { backgroundColor: entry.colorHex, borderColor: theme.outline },

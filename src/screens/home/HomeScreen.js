@@ -27,7 +27,7 @@ function useCalendarNews() {
 }
 
 function Mascot() {
-  return <PattableMascot care={useMascotCare()} share={0.34} />;
+  return <PattableMascot care={useMascotCare()} share={0.37} />;
 }
 
 export function HomeScreen() {

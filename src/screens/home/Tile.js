@@ -18,11 +18,7 @@ import { useTheme } from '../../hooks/useTheme';
 export function Tile({ name, detail, icon, badge = 0, onPress }) {
   const { danger, card } = useTheme();
   return (
-    <Touchable
-      aria-label={`${name}, ${detail}`}
-      onPress={onPress}
-      style={[useCardStyle(), styles.tile]}
-    >
+    <Touchable onPress={onPress} style={[useCardStyle(), styles.tile]}>
       <IconDisc icon={icon} size={48} />
       <View>
         <Text variant="heading">{name}</Text>
@@ -31,7 +27,7 @@ export function Tile({ name, detail, icon, badge = 0, onPress }) {
         </Text>
       </View>
       {badge > 0 && (
-        <View style={[layout.centre, styles.badge, { backgroundColor: danger }]}>
+        <View aria-hidden style={[layout.centre, styles.badge, { backgroundColor: danger }]}>
           <Text variant="label" style={{ color: card }}>
             {badge}
           </Text>

@@ -15,7 +15,7 @@ import { refreshContent } from '../../services/content/parts';
 /** The first download, which is the only one that the fan waits for. */
 export function LaunchScreen() {
   const dispatch = useAppDispatch();
-  const { glow } = useTheme();
+  const { fill } = useTheme();
   const failure = useContentFailure();
   const progress = useAppSelector((state) => state.content.progress ?? 0);
   return (
@@ -23,7 +23,7 @@ export function LaunchScreen() {
       <View style={styles.middle}>
         <View style={[layout.centre, styles.emblem]}>
           <PenlightCrowd />
-          <Penlight colour={glow} size={130} />
+          <Penlight colour={fill} size={170} />
         </View>
         <Text variant="display" tone="onFill" level={1} centred>
           Idol Fan
@@ -49,5 +49,5 @@ export function LaunchScreen() {
 
 const styles = StyleSheet.create({
   middle: { marginVertical: 'auto', gap: space.lg },
-  emblem: { height: 260 },
+  emblem: { height: 220 },
 });

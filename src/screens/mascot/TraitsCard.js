@@ -29,6 +29,8 @@ export const TraitsCard = memo(
               <View
                 key={trait}
                 accessible
+                role="group"
+                aria-label={`${TRAIT_NAMES[trait]}: ${traits[trait]}`}
                 style={[layout.centre, styles.trait, { backgroundColor: well }]}
               >
                 <Icon size={22} color={accent} />

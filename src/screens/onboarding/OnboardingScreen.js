@@ -11,9 +11,8 @@ import { TextField } from '../../components/TextField';
 import { layout } from '../../components/tokens';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useColourPreview } from '../../hooks/useTheme';
-import { turnOnNotifications } from '../../services/alarms/permission';
 import { randomSeed } from '../../services/randomSeed';
-import { fanActions } from '../../services/store/fanSlice';
+import { finishOnboarding } from '../../services/store/fanThunks';
 import { TEXT_RULES, readTypedText } from '../../utils/typedText';
 import { StepDots } from './StepDots';
 
@@ -77,11 +76,7 @@ export function OnboardingScreen() {
   }
 
   /** @param {boolean} allow */
-  const finish = (allow) => {
-    const seeds = { seed, installSeed: randomSeed() };
-    dispatch(fanActions.onboarded({ talent, name: name.value, ...seeds, now: Date.now() }));
-    if (allow) dispatch(turnOnNotifications());
-  };
+  const finish = (allow) => dispatch(finishOnboarding({ talent, name: name.value, seed, allow }));
 
   const naming = step === 2;
   return (
@@ -94,7 +89,7 @@ export function OnboardingScreen() {
           <Button label="Next" look="raised" onPress={acceptName} />
         ) : (
           <View key="choice" style={layout.wrap}>
-            <Button grow label="Not now" onPress={() => finish(false)} />
+            <Button grow label="Not now" look="bare" onPress={() => finish(false)} />
             <Button grow label="Allow" look="raised" onPress={() => finish(true)} />
           </View>
         )
@@ -105,7 +100,7 @@ export function OnboardingScreen() {
           seed={seed}
           grownWith={UNHATCHED}
           feeling={naming ? 'calm' : 'happy'}
-          share={0.32}
+          share={0.36}
         />
       </View>
       {naming ? (

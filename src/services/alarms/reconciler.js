@@ -14,6 +14,7 @@ const inputsOf = ({ fan, device }) => [
   fan.watched,
   fan.profile,
   device.now,
+  device.inForeground,
   device.alarmHealth.permission,
 ];
 
@@ -26,8 +27,8 @@ const inputsOf = ({ fan, device }) => [
  */
 export function startReconciler(store, notifications) {
   /**
-   * What this run has handed over, by id. It starts empty because the library can list alarms
-   * that the OS has dropped, so each is created again at launch.
+   * What this run has handed over, by id. It is empty at launch and after a spell in the
+   * background, because the library can list alarms that the OS has dropped, or set inexactly.
    *
    * @type {Map<string, string>}
    */
@@ -36,6 +37,7 @@ export function startReconciler(store, notifications) {
   let fanSeed = store.getState().fan.profile?.installSeed;
   /** @type {unknown[]} */
   let inputs = [];
+  let wasInForeground = true;
   let running = false;
   let stopped = false;
 
@@ -76,8 +78,7 @@ export function startReconciler(store, notifications) {
     );
     const schedules = await Promise.allSettled(
       plan.map((wanted) => {
-        // Gaining the right to exact alarms doesn't upgrade those already set.
-        const form = JSON.stringify([wanted, punctual]);
+        const form = JSON.stringify(wanted);
         const isCurrent = pending.has(wanted.id) && handedOver.get(wanted.id) === form;
         return isCurrent ? undefined : handOver(wanted, form);
       }),
@@ -91,6 +92,9 @@ export function startReconciler(store, notifications) {
     if (running) return;
     running = true;
     while (!stopped && hasChanged()) {
+      const { inForeground } = store.getState().device;
+      if (inForeground && !wasInForeground) handedOver.clear();
+      wasInForeground = inForeground;
       inputs = inputsOf(store.getState());
       const succeeded = await reconcile().catch(() => false);
       store.dispatch(alarmHealthChanged({ failed: !succeeded }));

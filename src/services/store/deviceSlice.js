@@ -16,6 +16,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {number} now Moves on each minute and on return to the foreground.
  * @property {boolean} inForeground
  * @property {boolean} saveFailed
+ * @property {boolean} savingNewFan Onboarding stays up until its result is written.
  * @property {AlarmHealth} alarmHealth
  * @property {string | null} previewColour A favourite being tried on.
  * @property {string | null} requestedEntryId An entry that a notification asked to open.
@@ -27,6 +28,7 @@ export const deviceAt = (now) => ({
   now,
   inForeground: true,
   saveFailed: false,
+  savingNewFan: false,
   alarmHealth: {
     permission: null,
     punctual: true,

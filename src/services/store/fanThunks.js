@@ -1,8 +1,22 @@
+import { turnOnNotifications } from '../alarms/permission';
+import { randomSeed } from '../randomSeed';
 import { deviceChanged } from './deviceSlice';
 import { fanActions } from './fanSlice';
 import { selectDueAlarms } from './selectors';
 
 /** @import {Thunk} from './createStore' */
+
+/** @type {(choices: {talent: import('../../utils/roster').Talent, name: string, seed: number, allow: boolean}) => Thunk} */
+export const finishOnboarding =
+  ({ allow, ...choices }) =>
+  async (dispatch) => {
+    dispatch(deviceChanged({ savingNewFan: true }));
+    dispatch(fanActions.onboarded({ ...choices, installSeed: randomSeed(), now: Date.now() }));
+    // Not awaited: a browser's prompt can be left unanswered for ever.
+    if (allow) dispatch(turnOnNotifications());
+    await dispatch(saveNow());
+    dispatch(deviceChanged({ savingNewFan: false }));
+  };
 
 /** @type {(entryId: string) => Thunk<void>} Clears the badge that an entry's alarms raised. */
 export const acknowledgeAlarms = (entryId) => (dispatch, getState) => {

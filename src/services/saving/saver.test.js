@@ -1,0 +1,118 @@
+import fc from 'fast-check';
+import { control, createAsyncStorage } from '../../../test/fakes/asyncStorage';
+import { START, TALENTS } from '../../../test/support/sampleManifest.mjs';
+import { launch } from '../launch';
+import { tabs } from '../platform/tabs';
+import { fanActions } from '../store/fanSlice';
+import { resetFan, saveNow } from '../store/fanThunks';
+
+let lock;
+
+/** A tab that never hears from the others, which is the worst that a browser can do. */
+async function openTab() {
+  const exclusively = (_name, work) => (lock = lock.then(work, work));
+  const { store } = await launch({
+    storage: createAsyncStorage('fan'),
+    tabs: { ...tabs, exclusively },
+    files: { read: async () => null },
+    contentSource: {},
+  });
+  return store;
+}
+
+const onboarded = (name) =>
+  fanActions.onboarded({ talent: TALENTS.pink, name, seed: 1, installSeed: 2, now: START });
+
+const entrySaved = (id, note) =>
+  fanActions.entrySaved({
+    entry: {
+      id,
+      source: 'user',
+      title: id,
+      note,
+      date: '2099-01-01',
+      colorHex: '#000000',
+      kind: 'other',
+      talentIds: [],
+    },
+    offsets: [0],
+    now: START,
+  });
+
+async function openTabsOfOneFan() {
+  const first = await openTab();
+  first.dispatch(onboarded('Mochi'));
+  await first.dispatch(saveNow());
+  return [first, await openTab()];
+}
+
+const savedFan = async () => (await openTab()).getState().fan;
+
+function wipe() {
+  control.reset();
+  lock = Promise.resolve();
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: START });
+  wipe();
+});
+
+test('two tabs, writing in any order through any failures, lose nothing of each other’s', async () => {
+  const step = fc.record({ tab: fc.nat(1), waits: fc.boolean(), fails: fc.boolean() });
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 10 }), async (steps) => {
+      wipe();
+      const stores = await openTabsOfOneFan();
+      for (const [index, { tab, waits, fails }] of steps.entries()) {
+        control.failWrites(fails);
+        stores[tab].dispatch(entrySaved(`entry ${index}`));
+        stores[tab].dispatch(fanActions.mascotPatted(START));
+        if (waits) await stores[tab].dispatch(saveNow());
+      }
+      control.failWrites(false);
+      await Promise.all(stores.map((store) => store.dispatch(saveNow())));
+      const { entries, alarms, mascot } = await savedFan();
+      expect([entries.length, alarms.length, mascot.xp]).toEqual(Array(3).fill(steps.length));
+    }),
+  );
+});
+
+test('neither a write in flight nor a stale tab can undo a Reset', async () => {
+  const [first, second] = await openTabsOfOneFan();
+  first.dispatch(entrySaved('before'));
+  const reset = first.dispatch(resetFan());
+  first.dispatch(entrySaved('during'));
+  await reset;
+  second.dispatch(entrySaved('stale'));
+  await Promise.all([first, second].map((store) => store.dispatch(saveNow())));
+  expect(control.rows('fan')).toEqual({});
+  expect(second.getState().fan.profile).toBeNull();
+});
+
+test('a second tab finishing onboarding does not replace the mascot', async () => {
+  const late = await openTab();
+  await openTabsOfOneFan();
+  late.dispatch(onboarded('Other'));
+  await late.dispatch(saveNow());
+  expect((await savedFan()).mascot.name).toBe('Mochi');
+});
+
+test('a tab does not write over what a newer release has saved since', async () => {
+  const [store] = await openTabsOfOneFan();
+  control.setRows('fan', { head: '{"version":2}' });
+  store.dispatch(entrySaved('late'));
+  await store.dispatch(saveNow());
+  expect(control.rows('fan')).toEqual({ head: '{"version":2}' });
+  expect(store.getState().device.saveFailed).toBe(true);
+});
+
+test('megabytes of entries are kept in rows that Android can read', async () => {
+  const [store] = await openTabsOfOneFan();
+  for (let index = 0; index < 300; index++)
+    store.dispatch(entrySaved(`e${index}`, '👨‍👩‍👧‍👦'.repeat(500)));
+  await store.dispatch(saveNow());
+  const sizes = Object.values(control.rows('fan')).map((row) => Buffer.byteLength(row));
+  expect(Math.max(...sizes)).toBeLessThan(2 ** 20);
+  expect((await savedFan()).entries).toEqual(store.getState().fan.entries);
+});

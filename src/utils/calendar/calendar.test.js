@@ -1,0 +1,181 @@
+import fc from 'fast-check';
+import moment from 'moment';
+import { longDate } from '../dateText';
+import { addMonths, daysIn, monthOf, twoDigits } from '../dates';
+import { ALARM_OFFSETS, alarmsFor, fireTime, timeAlarms } from './alarms';
+import { followEntry } from './changes';
+import { readDraft } from './draft';
+import { localSlot, possibleMonths } from './entry';
+import { agencyTimeText } from './entryText';
+import { entriesByDay } from './month';
+import { planNotifications } from './plan';
+
+const NOW = Date.parse('2027-03-01T17:00Z');
+const ZONES = [
+  'Pacific/Kiritimati',
+  'Etc/GMT+12',
+  'Asia/Kathmandu',
+  'Europe/London',
+  'Australia/Lord_Howe',
+];
+
+const anyDate = fc
+  .date({ min: new Date('2000-01-01'), max: new Date('2100-12-31'), noInvalidDate: true })
+  .map((date) => date.toISOString().slice(0, 10));
+const monthEdge = anyDate.chain((date) =>
+  fc.constantFrom(1, daysIn(monthOf(date))).map((day) => `${monthOf(date)}-${twoDigits(day)}`),
+);
+const anyTime = fc.tuple(fc.nat(29), fc.nat(59)).map((parts) => parts.map(twoDigits).join(':'));
+const anyTiming = fc.record(
+  {
+    date: fc.oneof(anyDate, monthEdge),
+    time: anyTime,
+    utcOffset: fc.integer({ min: -720, max: 840 }),
+  },
+  { requiredKeys: ['date'] },
+);
+
+describe('in New York', () => {
+  test.each([
+    [{ date: '2027-03-02' }, 60, '2027-03-02T08:00-05:00'],
+    [{ date: '2027-03-14', time: '02:30' }, 0, '2027-03-14T07:30Z'],
+    [{ date: '2027-11-07', time: '01:30' }, 0, '2027-11-07T05:30Z'],
+    [{ date: '2027-03-14', time: '10:00' }, 1440, '2027-03-13T09:00-05:00'],
+    [{ date: '2027-03-02', time: '25:30' }, 0, '2027-03-03T01:30-05:00'],
+    [{ date: '2027-03-02', time: '25:30', utcOffset: 540 }, 15, '2027-03-03T01:15+09:00'],
+  ])('%j with offset %i rings at %s', (timing, offset, expected) => {
+    expect(fireTime(timing, offset)).toBe(Date.parse(expected));
+  });
+
+  test('noon on 1 March in Tokyo is 22:00 on 28 February', () => {
+    const timing = { date: '2027-03-01', time: '12:00', utcOffset: 540 };
+    expect(localSlot(timing)).toEqual({ date: '2027-02-28', time: '22:00' });
+    expect(agencyTimeText(timing)).toBe('Agency time: Mon 1 Mar 2027, 12:00 (UTC+09:00)');
+    expect(agencyTimeText({ ...timing, utcOffset: -300 })).toBeNull();
+  });
+});
+
+test.each(ZONES)(
+  'in %s an entry is on exactly one day, in a month that it is cached under',
+  (zone) => {
+    globalThis.setTimeZone(zone);
+    fc.assert(
+      fc.property(anyTiming, (timing) => {
+        const months = [-1, 0, 1].map((shift) => addMonths(monthOf(timing.date), shift));
+        const days = months.flatMap((month) => [...entriesByDay([timing], month).keys()]);
+        expect(days).toHaveLength(1);
+        expect(possibleMonths(timing)).toContain(monthOf(days[0]));
+        if (!timing.time) expect(days).toEqual([timing.date]);
+      }),
+    );
+  },
+);
+
+test('day names and month lengths agree with moment', () => {
+  fc.assert(
+    fc.property(anyDate, (date) => {
+      expect(longDate(date)).toBe(moment.utc(date).format('dddd D MMMM YYYY'));
+      expect(daysIn(monthOf(date))).toBe(moment.utc(date).daysInMonth());
+    }),
+  );
+});
+
+test('a day lists untimed entries first, then by local time', () => {
+  const entries = [
+    { id: 'evening', date: '2027-03-10', time: '09:00', utcOffset: 540 },
+    { id: 'night', date: '2027-03-08', time: '25:00' },
+    { id: 'all day', date: '2027-03-09' },
+  ];
+  const day = entriesByDay(entries, '2027-03').get('2027-03-09');
+  expect(day.map(({ id }) => id)).toEqual(['all day', 'night', 'evening']);
+});
+
+test('the plan is the soonest future alarms, at most 50, each with its own id', () => {
+  fc.assert(
+    fc.property(fc.array(anyTiming, { maxLength: 25, size: 'max' }), (timings) => {
+      const entries = timings.map((timing, id) => ({ ...timing, id: `e${id}` }));
+      const alarms = entries.flatMap((entry) => alarmsFor(entry, ALARM_OFFSETS, NOW));
+      const plan = planNotifications(timeAlarms(alarms, entries), NOW);
+      const future = entries
+        .flatMap((entry) => ALARM_OFFSETS.map((offset) => fireTime(entry, offset)))
+        .filter((time) => time > NOW)
+        .sort((first, second) => first - second);
+      expect(plan.map(({ fireAt }) => fireAt)).toEqual(future.slice(0, 50));
+      expect(new Set(plan.map(({ id }) => id)).size).toBe(plan.length);
+    }),
+  );
+});
+
+describe('a draft', () => {
+  const blank = {
+    title: 'Show',
+    date: '2027-03-01',
+    time: '',
+    note: '',
+    colorHex: '#000000',
+    offsets: [],
+  };
+  const errorsOf = (changes, original) =>
+    readDraft(
+      { ...blank, ...original, ...changes },
+      { id: 'x', original: { ...blank, ...original }, now: NOW },
+    ).errors;
+
+  test.each([
+    ['1999-12-31', /between 2000 and 2100/],
+    ['2101-01-01', /between 2000 and 2100/],
+    ['20270-01-01', /between 2000 and 2100/],
+    ['2027-02-30', /exists/],
+    ['2100-02-29', /exists/],
+    ['', /exists/],
+  ])('dated %j is refused', (date, message) => {
+    expect(errorsOf({ date }).date).toMatch(message);
+  });
+
+  test.each(['2000-01-01', '2028-02-29', '2100-12-31'])('dated %s is accepted', (date) => {
+    expect(errorsOf({ date })).toEqual({});
+  });
+
+  test('is refused an alarm for this very minute, but not for the next', () => {
+    expect(errorsOf({ time: '12:00', offsets: [0] })).toEqual({ offsets: 'That time has passed' });
+    expect(errorsOf({ time: '12:01', offsets: [0] })).toEqual({});
+  });
+
+  test('may keep an alarm that has rung, but not move a waiting one into the past', () => {
+    expect(errorsOf({ time: '07:00' }, { time: '08:00', offsets: [0] })).toEqual({});
+    expect(errorsOf({ time: '07:00' }, { time: '18:00', offsets: [0] }).offsets).toBeDefined();
+  });
+});
+
+describe('a watched entry', () => {
+  const entry = { id: 'e', title: 'Radio', date: '2027-03-05', time: '25:30', utcOffset: 540 };
+  const list = { watched: [entry], alarms: alarmsFor(entry, [0], NOW), notices: [] };
+
+  test('has not moved when the same instant is only written another way', () => {
+    const respelled = { ...entry, date: '2027-03-06', time: '01:30' };
+    expect(followEntry(list, 'e', respelled, NOW)).toEqual({ ...list, watched: [respelled] });
+  });
+
+  test('goes without a notice once its day is over', () => {
+    const later = Date.parse('2027-04-01T00:00Z');
+    expect(followEntry(list, 'e', null, later)).toEqual({ watched: [], alarms: [], notices: [] });
+  });
+
+  test('rings again when it is postponed after its alarm was seen', () => {
+    const rung = { ...list, alarms: [{ ...list.alarms[0], seen: true }] };
+    expect(followEntry(rung, 'e', { ...entry, date: '2027-05-01' }, NOW).alarms).toEqual(
+      list.alarms,
+    );
+  });
+
+  test('leaves one notice, however often the same change is seen', () => {
+    fc.assert(
+      fc.property(fc.option(anyTiming), (timing) => {
+        const latest = timing && { id: 'e', title: 'Radio', ...timing };
+        const once = followEntry(list, 'e', latest, NOW);
+        expect(once.notices).toHaveLength(1);
+        expect(followEntry(once, 'e', latest, NOW + 1)).toEqual(once);
+      }),
+    );
+  });
+});

@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import axe from 'axe-core';
+import { DEADLINE, SINGLE } from '../support/sampleManifest.mjs';
+import { addEntry, button, home, press, see, toggleAlarm } from './fan.mjs';
+import { jumpTo, setUp } from './harness.mjs';
+
+/** axe's findings, targets under 44 points, and anything wider than the window. */
+async function audit(page, name) {
+  await page.evaluate(axe.source);
+  const problems = await page.evaluate(async () => {
+    const { violations } = await window.axe.run();
+    const controls = [...document.querySelectorAll('button, input, textarea, [aria-checked]')];
+    const misfits = controls.filter((control) => {
+      const { width, height, right } = control.getBoundingClientRect();
+      return Math.round(Math.min(width, height)) < 44 || right > innerWidth;
+    });
+    return [
+      ...violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+      ...misfits.map((control) => `size: ${control.ariaLabel ?? control.textContent}`),
+    ];
+  });
+  assert.deepEqual(problems, [], `${name}: ${problems.join('\n')}`);
+}
+
+for (const [talent, colorScheme, width] of [
+  ['Koyuki', 'light', 320],
+  ['Yoru', 'dark', 390],
+  ['Momo', 'light', 1280],
+]) {
+  test(`every screen passes axe for ${talent}, ${colorScheme}, ${width} wide`, async (t) => {
+    const viewport = { width, height: 700 };
+    const { page, publish, publishText } = await setUp(t, {
+      colorScheme,
+      viewport,
+      reducedMotion: 'reduce',
+    });
+    const visit = async (name, text = name) => {
+      await press(page, name);
+      await see(page, text);
+      await audit(page, String(name));
+    };
+
+    await publishText('');
+    await page.goto('/');
+    await see(page, 'Connect once');
+    await audit(page, 'Launch');
+    await publish();
+    await visit('Retry', talent);
+    await visit(talent, 'Glowing for');
+    await visit('Next', 'Name your egg');
+    await visit('Next', 'Enter a name');
+    await page.getByLabel('Mascot name').fill('WWWWWWWWWWWW');
+    await visit('Next', 'Allow notifications?');
+    await visit('Allow', 'Dates and alarms');
+
+    await visit(/^Favourite/, 'Daylight');
+    await press(page, 'Back');
+    await visit(/^Settings/, 'Last checked');
+    await visit('Reset', 'Reset everything?');
+    await press(page, 'Cancel');
+    await visit(/^Licences/, '@babel/runtime');
+    await visit(/^@babel\/runtime/, 'Permission is hereby granted');
+
+    await page.goto('/');
+    await visit(/^Calendar/, 'Coming up');
+    await visit('March 2027', 'Go to a month');
+    await press(page, 'Close');
+    await visit('Add entry', 'New entry');
+    await visit('Save', 'Not saved');
+    await press(page, 'Close');
+    await addEntry(page, { title: 'Mine', time: '13:00', alarm: 'At the time' });
+    await visit(/^Mine/, 'Edit');
+    await visit('Delete', 'Delete this entry?');
+    await press(page, 'Close');
+    await press(page, /^Ticket deadline/);
+    await page.getByRole('dialog').getByText(SINGLE.title).waitFor({ state: 'attached' });
+    await toggleAlarm(page, '1 hour');
+    await audit(page, 'Swipeable details');
+    await press(page, 'Close');
+    await press(page, 'Back');
+
+    await jumpTo(page, '2027-03-01T13:00:00-05:00');
+    await button(page, 'Dismiss').waitFor();
+    await audit(page, 'Ringing');
+    await publish({ contentVersion: 2, officialEntries: [{ ...DEADLINE, date: '2027-05-01' }] });
+    await page.reload();
+    await home(page);
+    await visit(/^Calendar/, 'has moved');
+
+    await page.goto('/');
+    await visit(/^Mascot/, 'Traits');
+    for (let meal = 0; meal < 20; meal++) {
+      await page.clock.fastForward('02:00:00');
+      await page.evaluate(() => {
+        for (const state of ['hidden', 'visible']) {
+          Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+          document.dispatchEvent(new Event('visibilitychange'));
+        }
+      });
+      await press(page, 'Feed');
+    }
+    await see(page, 'hatched!');
+    await audit(page, 'Growing');
+  });
+}

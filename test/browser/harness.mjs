@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after } from 'node:test';
+import { launchChromium } from '../../tools/chromium.mjs';
+import { openBucket } from '../../tools/content/bucket.mjs';
+import { startServer } from '../../tools/content/server.mjs';
+import { START, ZONE, sampleManifest } from '../support/sampleManifest.mjs';
+
+const browser = await launchChromium();
+after(() => browser.close());
+
+/** The built app and a content folder behind the real server, for the length of one test. */
+async function serve(t, content) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'idol-fan-'));
+  const publishText = (text) => writeFile(path.join(folder, 'manifest.json'), text);
+  const publish = (changes) => publishText(JSON.stringify(sampleManifest(changes)));
+  await publish();
+  const bucket = await openBucket(content ?? folder);
+  const { server, url } = await startServer({ bucket, appFolder: 'dist/web', port: 0 });
+  const stop = () => server.close().closeAllConnections();
+  t.after(stop);
+  t.after(() => rm(folder, { recursive: true }));
+  return { server, url, folder, publish, publishText, stop };
+}
+
+/** A new fan's browser, not yet at any address. An uncaught error in it fails the test. */
+export async function setUp(t, { content, now = START, ...options } = {}) {
+  const site = await serve(t, content);
+  const context = await browser.newContext({
+    baseURL: site.url,
+    viewport: { width: 390, height: 844 },
+    timezoneId: ZONE,
+    permissions: ['notifications'],
+    ...options,
+  });
+  context.setDefaultTimeout(30_000);
+  const errors = [];
+  context.on('weberror', (event) => errors.push(event.error()));
+  t.after(async () => {
+    await context.close();
+    assert.deepEqual(errors, []);
+  });
+  if (now) await context.clock.install({ time: now });
+  return { ...site, context, page: await context.newPage() };
+}
+
+export async function openApp(t, options) {
+  const app = await setUp(t, options);
+  await app.page.goto('/');
+  return app;
+}
+
+/** Retries until `read` gives the expected value. */
+export async function eventually(read, expected) {
+  const deadline = Date.now() + 30_000;
+  for (;;) {
+    try {
+      return assert.deepEqual(await read(), expected);
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await new Promise((resolve) => setTimeout(resolve, 100));
+    }
+  }
+}
+
+export const offlineReady = (page) =>
+  eventually(() => page.evaluate(() => navigator.serviceWorker.controller?.state), 'activated');
+
+export const background = (page) =>
+  page.getByTestId('backdrop').evaluate((element) => getComputedStyle(element).backgroundColor);
+
+/** What the browser is really showing, asked of its notification centre. */
+export const notifications = (page) =>
+  page.evaluate(async () => {
+    const shown = await (await navigator.serviceWorker.ready).getNotifications();
+    return shown.map(({ title, body }) => `${title}: ${body}`);
+  });
+
+/** Jumps the clock as a sleeping computer would. */
+export const jumpTo = async (page, time) =>
+  page.clock.fastForward(Math.round(Date.parse(time) - (await page.evaluate(() => Date.now()))));

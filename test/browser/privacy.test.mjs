@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { test } from 'node:test';
+import { addEntry, alarmTheDeadline, onboard, press, see } from './fan.mjs';
+import { offlineReady, setUp } from './harness.mjs';
+
+const MANIFEST = '/content/manifest.json';
+const APP_FILES = readdirSync('dist/web', { recursive: true }).map((file) => `/${file}`);
+const PERSONAL = /Zqxmascot|Zqxplan|pink|Momo|ff69b4|deadline|user:|official:|New_York/i;
+const BROWSER_HEADERS =
+  /^(host|connection|user-agent|accept(-\w+)?|origin|sec-[\w-]+|cache-control|pragma|if-none-match|if-modified-since|service-worker|upgrade-insecure-requests|referer)$/;
+
+test('every request is a GET for the app’s own files or the manifest, with nothing personal', async (t) => {
+  const { page, context, server, url } = await setUp(t);
+  const sent = [];
+  const received = [];
+  context.on('request', (request) => sent.push(request));
+  page.on('websocket', (socket) => assert.fail(`A socket was opened to ${socket.url()}`));
+  server.on('request', (request) => received.push(request));
+
+  await page.goto('/');
+  await onboard(page, { name: 'Zqxmascot' });
+  await offlineReady(page);
+  await press(page, /^Mascot/);
+  await press(page, 'Feed');
+  await press(page, 'Back');
+  await alarmTheDeadline(page);
+  await addEntry(page, { title: 'Zqxplan', alarm: '1 day' });
+  await page.goto('/settings/licences');
+  await page.goto('/favourite');
+  await page.goto('/settings');
+  await see(page, 'Last checked');
+  assert.deepEqual(await context.cookies(), []);
+
+  // The host of a static site may set a cookie of its own. The content request must not return it.
+  await context.addCookies([{ name: 'visitor', value: 'Zqxplan', url: `${url}/content/` }]);
+  await Promise.all([page.waitForResponse(`**${MANIFEST}`), press(page, 'Check now')]);
+
+  const allowed = ['/', '/settings', '/settings/licences', '/favourite', MANIFEST, ...APP_FILES];
+  for (const request of sent) {
+    assert.equal(request.method(), 'GET');
+    assert.ok(allowed.map((path) => url + path).includes(request.url()), request.url());
+  }
+  for (const { method, url: path, headers } of received) {
+    assert.equal(method, 'GET');
+    assert.ok(allowed.includes(path), path);
+    for (const [name, value] of Object.entries(headers)) {
+      assert.match(name, BROWSER_HEADERS);
+      assert.doesNotMatch(value, PERSONAL);
+    }
+  }
+  const checks = received.filter((request) => request.url === MANIFEST);
+  assert.ok(checks.length > 2 && checks.slice(1).every(({ headers }) => headers['if-none-match']));
+});

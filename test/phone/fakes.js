@@ -1,0 +1,30 @@
+// Puts the strict fakes in place of every native library. Everything of the app's own is real.
+import 'react-native-gesture-handler/jestSetup';
+import '@shopify/flash-list/jestSetup';
+import { FakeXMLHttpRequest } from '../fakes/network';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('../fakes/fs'));
+jest.mock('@react-native-async-storage/async-storage', () => require('../fakes/asyncStorage'));
+jest.mock('@react-native-community/datetimepicker', () => require('../fakes/dateTimePicker'));
+jest.mock('react-native-notify-kit', () => require('../fakes/notifyKit'));
+jest.mock('react-native-permissions', () => require('../fakes/permissions'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// The carousel passes Reanimated dependency lists, which it warns of on every render.
+const { warn } = console;
+console.warn = (message, ...rest) => {
+  if (!String(message).startsWith('[Reanimated] Dependencies')) warn(message, ...rest);
+};
+
+globalThis.XMLHttpRequest = FakeXMLHttpRequest;
+
+export { control as storage } from '../fakes/asyncStorage';
+export { control as picker } from '../fakes/dateTimePicker';
+export { control as disk } from '../fakes/fs';
+export { control as network } from '../fakes/network';
+export { control as tray } from '../fakes/notifyKit';
+export { control as permission } from '../fakes/permissions';

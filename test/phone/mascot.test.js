@@ -1,0 +1,44 @@
+import { START } from '../support/sampleManifest.mjs';
+import { HOUR, button, leaveAndReturn, onboard, press, relaunch, screen, stat } from './phone';
+
+beforeEach(() => onboard());
+
+test('acceptance 4: after 100 hours away, hunger is full and mood is at least 20', async () => {
+  await relaunch(START + 100 * HOUR);
+  await press(/^Mascot/);
+  expect([stat('Hunger'), stat('Mood')]).toEqual([100, 23]);
+  expect(screen.getByText('Mochi is rumbling for a snack.')).toBeOnTheScreen();
+});
+
+test('a return to the foreground ticks, and a late one counts as Night', async () => {
+  await press(/^Mascot/);
+  await leaveAndReturn(START + 10.5 * HOUR);
+  expect(stat('Hunger')).toBe(60);
+  expect(screen.getByLabelText('Night: 1')).toBeOnTheScreen();
+});
+
+test('pats and food give XP, and a full mascot declines', async () => {
+  await press(/^Give Mochi a pat/);
+  await press(/^Mascot/);
+  await press('Pat');
+  await press('Feed');
+  await press('Feed');
+  expect(screen.getByText('Mochi is full.')).toBeOnTheScreen();
+  await relaunch();
+  await press(/^Mascot/);
+  expect([stat('Growth'), stat('Hunger'), stat('Mood')]).toEqual([7, 0, 94]);
+});
+
+test('hatching is celebrated once, even across a restart', async () => {
+  await press(/^Mascot/);
+  for (let meal = 1; meal <= 20; meal++) {
+    await leaveAndReturn(START + meal * 24 * HOUR);
+    await press('Feed');
+  }
+  expect(screen.getByText('Mochi hatched!')).toBeOnTheScreen();
+  await relaunch();
+  await press('Hooray!');
+  await relaunch();
+  expect(screen.queryByText('Mochi hatched!')).toBeNull();
+  expect(button('Give Mochi a pat (baby stage)')).toBeOnTheScreen();
+});
