@@ -2,10 +2,17 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { Root } from './src/screens/Root';
 import { platform } from './src/services/platform';
 
-export function App() {
+/** Without a first guess nothing is drawn until the insets have been measured. */
+const UNMEASURED = {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+};
+
+/** @param {{launched?: import('./src/services/launch').Launch}} props */
+export function App({ launched }) {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <Root platform={platform} />
+    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
+      <Root platform={platform} launched={launched} />
     </SafeAreaProvider>
   );
 }

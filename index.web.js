@@ -1,6 +1,7 @@
-import { AppRegistry } from 'react-native';
-import { App } from './App';
-import app from './app.json';
+import { launch } from './src/services/launch';
+import { platform } from './src/services/platform';
 
-AppRegistry.registerComponent(app.name, () => App);
-AppRegistry.runApplication(app.name, { rootTag: document.getElementById('root') });
+// The fan's data is read while the browser is still compiling the screens.
+Promise.all([launch(platform), import('./web/mount')]).then(([launched, { mount }]) =>
+  mount(launched),
+);

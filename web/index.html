@@ -10,7 +10,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="description" content="Your favourite’s colour, your mascot and your dates." />
     <title>Idol Fan</title>
-    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       @import '@fontsource/fredoka/400.css';
@@ -30,11 +30,26 @@
       #root {
         display: flex;
       }
+      #splash {
+        margin: auto;
+        font:
+          1rem/1.6 Fredoka,
+          system-ui,
+          sans-serif;
+        text-align: center;
+      }
+      #splash b {
+        font-size: 2rem;
+        font-weight: 600;
+      }
     </style>
   </head>
   <body>
     <noscript>Idol Fan needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- Seen while the code loads. It also readies both weights of the font for Home. -->
+      <p id="splash"><b>Idol Fan</b><br />Lighting the penlights…</p>
+    </div>
     <script type="module" src="../index.web.js"></script>
   </body>
 </html>

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { launchChunks, quickStart } from './fastLaunch.mjs';
 import { reactNativePlugins } from './plugins.mjs';
 
 const contentUrl = process.env.CONTENT_URL ?? '';
@@ -14,7 +15,9 @@ export default defineConfig({
   build: { outDir: '../dist/web', emptyOutDir: true, chunkSizeWarningLimit: 1000 },
   worker: { format: 'es' },
   plugins: [
+    quickStart(),
     reactNativePlugins(),
+    launchChunks(),
     VitePWA({
       injectRegister: 'inline',
       manifest: {

@@ -1,17 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { launch } from '../services/launch';
 
 /** @import {Launch} from '../services/launch' */
 
 /**
  * @param {import('../services/platform/types').Platform} platform
- * @returns {{result: Launch | null, retry: () => void}}
+ * @param {Launch} [launched] A launch that was made before React started.
  */
-export function useLaunch(platform) {
-  const [attempt, setAttempt] = useState(() => launch(platform));
-  const [result, setResult] = useState(/** @type {Launch | null} */ (null));
+export function useLaunch(platform, launched) {
+  const [result, setResult] = useState(launched);
+  const retry = useCallback(() => void launch(platform).then(setResult), [platform]);
   useEffect(() => {
-    attempt.then(setResult);
-  }, [attempt]);
-  return { result, retry: () => setAttempt(launch(platform)) };
+    if (!launched) retry();
+  }, [launched, retry]);
+  return { result, retry };
 }

@@ -11,9 +11,9 @@ import { selectThemeColour } from '../services/store/selectors';
 import { AGENCY_COLOUR } from '../utils/palette';
 import { LaunchScreen } from './launch/LaunchScreen';
 
-import { UnopenedScreen } from './launch/UnopenedScreen';
 import { Navigator } from './Navigator';
 
+const unopened = lazy(() => import('./launch/UnopenedScreen'));
 const background = lazy(() => import('../services/background'));
 
 /** @param {{store: import('../services/store/createStore').Store}} props */
@@ -44,15 +44,20 @@ function Running({ store }) {
   );
 }
 
-/** @param {{platform: import('../services/platform/types').Platform}} props */
-export function Root({ platform }) {
-  const { result, retry } = useLaunch(platform);
-  // The system's launch screen stays in view for the moment that reading takes.
+/** @param {import('../services/launch').Unopened & {onRetry: () => void}} props */
+function Unopened(props) {
+  const { UnopenedScreen } = useLazy(unopened) ?? {};
+  return UnopenedScreen ? <UnopenedScreen {...props} /> : null;
+}
+
+/** @param {{platform: import('../services/platform/types').Platform, launched?: import('../services/launch').Launch}} props */
+export function Root({ platform, launched }) {
+  const { result, retry } = useLaunch(platform, launched);
   if (!result) return null;
   if ('problem' in result) {
     return (
       <ThemeProvider colour={AGENCY_COLOUR}>
-        <UnopenedScreen {...result} onRetry={retry} />
+        <Unopened {...result} onRetry={retry} />
       </ThemeProvider>
     );
   }

@@ -32,6 +32,8 @@ test('a drag and the buttons both move between a day’s entries', async (t) => 
   await page.mouse.move(350, y + 5);
   await page.mouse.down();
   await page.mouse.move(40, y + 5, { steps: 12 });
+  // Without a flick.
+  await page.waitForTimeout(200);
   await page.mouse.up();
   await see(sheet, 'Entry 3 of 3');
   await eventually(inView, 'Third');

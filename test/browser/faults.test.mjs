@@ -94,3 +94,15 @@ test('350 talents stay usable: few are mounted, and the last is reached', async 
   await onboard(page, { talent: 'Talent 217' });
   await page.getByRole('heading', { name: 'Talent 217' }).waitFor();
 });
+
+test('unchanged content costs one 304, which counts as a good check', async (t) => {
+  const { page } = await openApp(t);
+  await onboard(page);
+  const [response] = await Promise.all([
+    page.waitForResponse('**/manifest.json'),
+    page.goto('/settings'),
+  ]);
+  assert.equal(response.status(), 304);
+  await see(page, 'Last checked');
+  assert.equal(await page.getByText('That check failed').count(), 0);
+});

@@ -1,17 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
 import { layout, space } from '../../components/tokens';
 import { EntrySummary } from './EntrySummary';
 
 /** @import {Entry} from '../../utils/calendar/entry' */
-
-/** @param {import('react-native-reanimated-carousel').CarouselPanGesture} gesture */
-function leaveScrollingAlone(gesture) {
-  gesture.activeOffsetX([-10, 10]);
-  gesture.config.touchAction = 'pan-y';
-}
 
 /**
  * Swipes between one day's entries. It takes the height of the one in view.
@@ -33,6 +28,22 @@ export function EntryCarousel({ entries, index, size, onIndex }) {
     carousel.current?.scrollTo({ index, animated: false });
   }, [index]);
 
+  const { width } = size;
+  const configureGesture = useCallback(
+    (/** @type {import('react-native-reanimated-carousel').CarouselPanGesture} */ gesture) => {
+      const finishTurn = () =>
+        carousel.current?.scrollTo({ index: inView.current, animated: true });
+      // Up and down belong to the sheet's own scrolling.
+      gesture.activeOffsetX([-10, 10]).config.touchAction = 'pan-y';
+      // Left to itself the carousel turns only for a flick, and springs back from a slow drag.
+      gesture.onFinalize(({ translationX }) => {
+        'worklet';
+        if (Math.abs(translationX) > width * 0.6) scheduleOnRN(finishTurn);
+      });
+    },
+    [width],
+  );
+
   // Halfway, not at rest, so that the alarms below always belong to the entry that is in view.
   /** @param {number} progress */
   function follow(progress) {
@@ -50,10 +61,10 @@ export function EntryCarousel({ entries, index, size, onIndex }) {
         defaultIndex={firstIndex}
         loop={false}
         renderWindowSize={3}
-        onConfigurePanGesture={leaveScrollingAlone}
+        onConfigurePanGesture={configureGesture}
         onProgressChange={follow}
         style={{
-          width: size.width + 2 * space.lg,
+          width: width + 2 * space.lg,
           height: heights[entries[index].id] ?? size.height,
         }}
         renderItem={({ item }) => (
