@@ -18,7 +18,7 @@ export const quickStart = () => ({
     order: 'post',
     handler(_options, bundle) {
       for (const file of Object.values(bundle)) {
-        if (file.isEntry || FOR_HOME.includes(file.name)) file.code = COMPILE_HINT + file.code;
+        if (file.type === 'chunk') file.code = COMPILE_HINT + file.code;
       }
     },
   },

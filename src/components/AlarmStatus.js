@@ -2,6 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { useAppDispatch, useAppSelector, useFan } from '../hooks/useStore';
 import { openSystemSettings, turnOnNotifications } from '../services/alarms/permission';
 import { Banner } from './Banner';
@@ -54,7 +55,7 @@ export function AlarmProblem({ inset }) {
 }
 
 /** All that a fan should know where alarms are set or switched on. */
-export function AlarmStatus() {
+export const AlarmStatus = memo(function AlarmStatus() {
   const ringsWhenClosed = useAppSelector((state) => state.device.alarmHealth.ringsWhenClosed);
   return (
     <>
@@ -62,4 +63,4 @@ export function AlarmStatus() {
       {!ringsWhenClosed && <Banner inset icon={Info} message={BROWSER_LIMIT} />}
     </>
   );
-}
+});

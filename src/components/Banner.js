@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { Button } from './Button';
 import { useCardStyle } from './Card';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { layout, radius, space } from './tokens';
 
 /**
  * @typedef {object} BannerProps
- * @property {import('./Button').Icon} icon
+ * @property {import('./Icon').Glyph} icon
  * @property {string} [title]
  * @property {string} message
  * @property {{label: string, onPress: () => void}[]} [actions]
@@ -20,13 +21,13 @@ import { layout, radius, space } from './tokens';
  *
  * @param {BannerProps} props
  */
-export function Banner({ icon: Icon, title, message, actions = [], inset, urgent }) {
+export function Banner({ icon, title, message, actions = [], inset, urgent }) {
   const theme = useTheme();
   const cardStyle = useCardStyle();
   return (
     <View style={inset ? [styles.inset, { backgroundColor: theme.well }] : cardStyle}>
       <View role={urgent ? 'alert' : 'status'} style={[layout.row, styles.top]}>
-        <Icon size={20} color={urgent ? theme.danger : theme.accent} style={styles.icon} />
+        <Icon glyph={icon} color={urgent ? theme.danger : theme.accent} />
         <View style={[layout.rest, layout.tight]}>
           {title && <Text variant="strong">{title}</Text>}
           <Text variant="caption">{message}</Text>
@@ -46,5 +47,4 @@ export function Banner({ icon: Icon, title, message, actions = [], inset, urgent
 const styles = StyleSheet.create({
   inset: { borderRadius: radius.md, padding: space.md, gap: space.md },
   top: { alignItems: 'flex-start' },
-  icon: { flexShrink: 0 },
 });

@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { layout, radius, space } from './tokens';
-
-/** @typedef {import('lucide-react-native').LucideIcon} Icon */
+import { borderOf, layout, radius, space } from './tokens';
 
 /** @type {Record<'filled' | 'soft' | 'danger' | 'raised' | 'bare', {ground: 'fill' | 'well' | 'card' | 'clear', tone: import('./Text').Tone}>} */
 const LOOKS = {
@@ -21,14 +20,14 @@ const LOOKS = {
  * @property {string} label
  * @property {() => void} onPress
  * @property {keyof typeof LOOKS} [look]
- * @property {Icon} [icon]
+ * @property {import('./Icon').Glyph} [icon]
  * @property {boolean} [iconOnly] The label is then only spoken.
  * @property {boolean} [disabled]
  * @property {boolean} [grow] Shares the width of a row.
  */
 
 /** @param {ButtonProps} props */
-export function Button({ label, onPress, look = 'filled', icon: Icon, iconOnly, disabled, grow }) {
+export function Button({ label, onPress, look = 'filled', icon, iconOnly, disabled, grow }) {
   const theme = useTheme();
   const { ground, tone } = LOOKS[look];
   return (
@@ -42,14 +41,12 @@ export function Button({ label, onPress, look = 'filled', icon: Icon, iconOnly, 
         !iconOnly && styles.labelled,
         grow && layout.grow,
         disabled && styles.disabled,
-        {
-          backgroundColor: theme[ground],
-          borderColor: look === 'bare' ? theme.onFill : theme.hairline,
-        },
+        { backgroundColor: theme[ground] },
+        borderOf(look === 'bare' ? theme.onFill : theme.hairline),
         look === 'raised' && { boxShadow: `0 3px 10px ${theme.shadow}` },
       ]}
     >
-      {Icon && <Icon size={iconOnly ? 22 : 20} strokeWidth={2.4} color={theme[tone]} />}
+      {icon && <Icon glyph={icon} size={iconOnly ? 22 : 20} color={theme[tone]} />}
       {!iconOnly && (
         <Text variant="strong" tone={tone} centred style={styles.label}>
           {label}

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
-import { radius, space } from './tokens';
+import { borderOf, radius, space } from './tokens';
 
 /** A card's look, for things that are cards but not plain views. */
 export function useCardStyle() {
   const { card, hairline, shadow } = useTheme();
   return [
     styles.card,
-    { backgroundColor: card, borderColor: hairline, boxShadow: `0 4px 14px ${shadow}` },
+    borderOf(hairline),
+    { backgroundColor: card, boxShadow: `0 4px 14px ${shadow}` },
   ];
 }
 

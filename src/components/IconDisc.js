@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { textOn } from '../utils/colour';
-import { layout, radius } from './tokens';
+import { Icon } from './Icon';
+import { borderOf, layout, radius } from './tokens';
 
 /**
  * A swatch, with an icon on it if one is given.
  *
- * @param {{icon?: import('./Button').Icon, colour?: string, size?: number}} props
+ * @param {{icon?: import('./Icon').Glyph, colour?: string, size?: number}} props
  */
-export function IconDisc({ icon: Icon, colour, size = 44 }) {
+export function IconDisc({ icon, colour, size = 44 }) {
   const theme = useTheme();
   const ground = colour ?? theme.fill;
   return (
@@ -16,10 +17,11 @@ export function IconDisc({ icon: Icon, colour, size = 44 }) {
       style={[
         layout.centre,
         styles.disc,
-        { width: size, height: size, backgroundColor: ground, borderColor: theme.hairline },
+        { width: size, height: size, backgroundColor: ground },
+        borderOf(theme.hairline),
       ]}
     >
-      {Icon && <Icon size={size / 2} strokeWidth={2.2} color={textOn(ground)} />}
+      {icon && <Icon glyph={icon} size={size / 2} color={textOn(ground)} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useAppSelector } from '../hooks/useStore';
 import { useTheme } from '../hooks/useTheme';
+import { Later } from './Later';
 import { COLUMN_WIDTH, layout, space } from './tokens';
 import { MascotFigure } from './mascot/MascotFigure';
 import { CROWD_SPAN, PenlightCrowd } from './PenlightCrowd';
@@ -22,7 +23,9 @@ export function MascotStage({ share, ...figure }) {
   const size = Math.round(Math.max(140, Math.min(room, (height * share) / CROWD_SPAN.height)));
   return (
     <View style={[layout.centre, styles.stage, { height: size * CROWD_SPAN.height }]}>
-      <PenlightCrowd />
+      <Later>
+        <PenlightCrowd />
+      </Later>
       <MascotFigure
         {...figure}
         size={size}

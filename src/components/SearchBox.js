@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
+import { Icon } from './Icon';
 import { layout, radius, space, inputType } from './tokens';
 
 /** @param {{label: string, value: string, onChange: (value: string) => void}} props */
@@ -27,7 +28,7 @@ export function SearchBox({ label, value, onChange }) {
         ]}
       />
       <View style={[layout.decoration, styles.icon]}>
-        <Search size={20} color={theme.muted} />
+        <Icon glyph={Search} color={theme.muted} />
       </View>
     </View>
   );

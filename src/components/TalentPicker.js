@@ -7,6 +7,7 @@ import { useRoster } from '../hooks/useContent';
 import { groupByUnit, searchGroups } from '../utils/roster';
 import { Banner } from './Banner';
 import { ContentPending } from './ContentPending';
+import { Later } from './Later';
 import { SearchBox } from './SearchBox';
 import { TalentTile } from './TalentTile';
 import { Text } from './Text';
@@ -56,14 +57,6 @@ export function TalentPicker({ selectedId, onSelect }) {
     [groups, query, columns],
   );
 
-  if (!rows) {
-    return (
-      <View style={layout.gutter}>
-        <ContentPending name="the talents" />
-      </View>
-    );
-  }
-
   /** @param {{item: Row}} info */
   const renderRow = ({ item: { unit, talents } }) => (
     <View style={layout.gutter}>
@@ -88,7 +81,8 @@ export function TalentPicker({ selectedId, onSelect }) {
     <>
       <View style={[layout.gutter, layout.stack, styles.search]}>
         <SearchBox label="Search talents and units" value={query} onChange={setQuery} />
-        {rows.length === 0 && (
+        {!rows && <ContentPending name="the talents" />}
+        {rows?.length === 0 && (
           <Banner
             icon={SearchX}
             title="Nobody by that name"
@@ -97,16 +91,22 @@ export function TalentPicker({ selectedId, onSelect }) {
           />
         )}
       </View>
-      <FlashList
-        // A new search starts from the top.
-        key={query}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => (row.unit ? 'first' : 'rest')}
-        drawDistance={120}
-        keyboardShouldPersistTaps="handled"
-      />
+      <View style={layout.fill}>
+        <Later>
+          {rows && (
+            <FlashList
+              // A new search starts from the top.
+              key={query}
+              data={rows}
+              renderItem={renderRow}
+              keyExtractor={(row) => row.key}
+              getItemType={(row) => (row.unit ? 'first' : 'rest')}
+              drawDistance={120}
+              keyboardShouldPersistTaps="handled"
+            />
+          )}
+        </Later>
+      </View>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { IconDisc } from './IconDisc';
 import { Penlight } from './Penlight';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { layout, radius, space } from './tokens';
+import { borderOf, layout, radius, space } from './tokens';
 
 /** @param {{talent: import('../utils/roster').Talent, selected: boolean, onPress: () => void}} props */
 export function TalentTile({ talent, selected, onPress }) {
@@ -17,7 +17,8 @@ export function TalentTile({ talent, selected, onPress }) {
       style={[
         layout.fill,
         styles.tile,
-        { backgroundColor: theme.card, borderColor: selected ? theme.text : theme.hairline },
+        { backgroundColor: theme.card },
+        borderOf(selected ? theme.text : theme.hairline),
         selected && styles.selected,
       ]}
     >

@@ -53,3 +53,18 @@ export const layout = StyleSheet.create({
   gutter: { paddingHorizontal: space.lg },
   decoration: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });
+
+/** @type {Map<string, import('react-native').ViewStyle>} */
+const borders = new Map();
+
+/**
+ * A browser works out an inline border, side by side, on every render, and a registered one once.
+ * Each is kept for good, so this is for the theme's few outlines and not for talents' colours.
+ *
+ * @param {string} borderColor
+ */
+export function borderOf(borderColor) {
+  if (!borders.has(borderColor))
+    borders.set(borderColor, StyleSheet.create({ it: { borderColor } }).it);
+  return borders.get(borderColor);
+}

@@ -23,7 +23,8 @@ function usePart(name) {
   return useAppSelector(({ content }) => (name ? content.parts[name]?.value : undefined));
 }
 
-export const useRoster = () => /** @type {Roster | undefined} */ (usePart(ROSTER));
+export const useRoster = (needed = true) =>
+  /** @type {Roster | undefined} */ (usePart(needed ? ROSTER : null));
 
 /**
  * @param {string} month

@@ -4,12 +4,11 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { AfterPaint } from '../components/AfterPaint';
+import { Later } from '../components/Later';
 import { useAppSelector } from '../hooks/useStore';
-import { GrowthCelebration } from './mascot/GrowthCelebration';
-import { RingingAlarm } from './calendar/RingingAlarm';
+import { Interruptions } from './Interruptions';
 import { ONBOARDING, ROUTES } from './routes';
 import { Scene } from './Scene';
 
@@ -44,17 +43,7 @@ function Preload() {
 
 export function Navigator() {
   const navigation = useNavigationContainerRef();
-  const [routeName, setRouteName] = useState(/** @type {string | undefined} */ (undefined));
   const hasFan = useAppSelector(({ fan, device }) => fan.profile !== null && !device.savingNewFan);
-  const requestedEntryId = useAppSelector((state) => state.device.requestedEntryId);
-  const showsMascot = routeName === 'Home' || routeName === 'Mascot';
-  const noteRoute = () => setRouteName(navigation.getCurrentRoute()?.name);
-
-  useEffect(() => {
-    if (requestedEntryId && hasFan && routeName && routeName !== 'Calendar') {
-      navigation.navigate('Calendar');
-    }
-  }, [requestedEntryId, hasFan, routeName, navigation]);
 
   return (
     <NavigationContainer
@@ -62,8 +51,6 @@ export function Navigator() {
       theme={THEME}
       linking={LINKING}
       documentTitle={DOCUMENT_TITLE}
-      onReady={noteRoute}
-      onStateChange={noteRoute}
     >
       {/* Home's tiles are the menu, so there is no tab bar. */}
       <Tabs.Navigator
@@ -78,11 +65,10 @@ export function Navigator() {
         ))}
       </Tabs.Navigator>
       {hasFan && (
-        <AfterPaint>
-          {routeName !== 'Calendar' && <RingingAlarm />}
-          {showsMascot && !requestedEntryId && <GrowthCelebration />}
+        <Later>
+          <Interruptions navigation={navigation} />
           <Preload />
-        </AfterPaint>
+        </Later>
       )}
     </NavigationContainer>
   );

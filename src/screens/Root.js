@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Provider } from 'react-redux';
-import { AfterPaint } from '../components/AfterPaint';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { Later } from '../components/Later';
 import { SaveFailure } from '../components/SaveFailure';
 import { ThemeProvider } from '../components/ThemeProvider';
 import { useLaunch } from '../hooks/useLaunch';
@@ -36,9 +36,9 @@ function Running({ store }) {
       <ErrorBoundary>
         {canStart ? <Navigator /> : <LaunchScreen />}
         <SaveFailure />
-        <AfterPaint>
+        <Later>
           <BackgroundWork store={store} />
-        </AfterPaint>
+        </Later>
       </ErrorBoundary>
     </ThemeProvider>
   );

@@ -3,6 +3,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import { StyleSheet, View } from 'react-native';
 import { AlarmStatus } from '../../components/AlarmStatus';
 import { ErrorText } from '../../components/ErrorText';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { layout, radius, space } from '../../components/tokens';
@@ -33,7 +34,6 @@ export function AlarmOptions({ timing, offsets, error, onSwitch }) {
   function renderOption(offset) {
     const on = offsets.includes(offset);
     const fireAt = timing && fireTime(timing, offset);
-    const Icon = on ? BellRing : Circle;
     return (
       <View key={offset} style={layout.tight}>
         <Touchable
@@ -49,7 +49,7 @@ export function AlarmOptions({ timing, offsets, error, onSwitch }) {
             },
           ]}
         >
-          <Icon size={20} color={on ? theme.onFill : theme.muted} />
+          <Icon glyph={on ? BellRing : Circle} color={on ? theme.onFill : theme.muted} />
           <View style={layout.rest}>
             <Text variant="strong" tone={on ? 'onFill' : 'text'}>
               {OFFSET_NAMES[offset]}

@@ -3,14 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useEffect, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Later } from '../../components/Later';
 import { Screen } from '../../components/Screen';
-import { useOfficialEntries } from '../../hooks/useContent';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector, useFan } from '../../hooks/useStore';
 import { deviceChanged } from '../../services/store/deviceSlice';
 import { selectKeptEntry, selectToday } from '../../services/store/selectors';
 import { localSlot } from '../../utils/calendar/entry';
-import { addMonths, monthOf } from '../../utils/dates';
+import { monthOf } from '../../utils/dates';
 import { CalendarSheet } from './CalendarSheet';
 import { DayList } from './DayList';
 import { MonthCard } from './MonthCard';
@@ -18,8 +19,6 @@ import { Notices } from './Notices';
 import { useMonthEntries } from './useMonthEntries';
 
 /** @import {Entry} from '../../utils/calendar/entry' */
-
-const COMING_UP = 3;
 
 /** @type {Entry[]} */
 const NO_ENTRIES = [];
@@ -32,19 +31,18 @@ export function CalendarScreen() {
   const [requestIsGone, setRequestIsGone] = useState(false);
 
   const month = monthOf(date);
-  const { days, complete } = useMonthEntries(month);
-  const nextMonth = useMonthEntries(addMonths(month, 1));
-  // Loaded ahead, so that its dots are there when the month turns.
-  useOfficialEntries(addMonths(month, -1));
+  const filtered = useFan((fan) => fan.profile.onlyFavoriteUnit);
+  const { days } = useMonthEntries(month, filtered);
   const dayEntries = days.get(date) ?? NO_ENTRIES;
-  const comingUp = [...days, ...nextMonth.days]
-    .filter(([day]) => day > date)
-    .slice(0, COMING_UP)
-    .flatMap(([, entries]) => entries)
-    .slice(0, COMING_UP);
+  // The grid answers a tap first, and the list follows.
+  const listedDate = useAfterPaint(date);
+  const listIsFiltered = useAfterPaint(filtered);
 
-  /** @param {string} to */
-  const showMonth = (to) => setDate(to === monthOf(today) ? today : `${to}-01`);
+  const showMonth = useCallback(
+    (/** @type {string} */ to) => setDate(to === monthOf(today) ? today : `${to}-01`),
+    [today],
+  );
+  const pickMonth = useCallback(() => setSheet({ page: 'months' }), []);
 
   const openEntry = useCallback((/** @type {Entry} */ entry) => {
     setDate(localSlot(entry).date);
@@ -92,9 +90,11 @@ export function CalendarScreen() {
         selected={date}
         onSelect={setDate}
         onMonth={showMonth}
-        onPickMonth={() => setSheet({ page: 'months' })}
+        onPickMonth={pickMonth}
       />
-      <DayList {...{ date, complete, comingUp }} entries={dayEntries} onOpen={openEntry} />
+      <Later>
+        <DayList date={listedDate} filtered={listIsFiltered} onOpen={openEntry} />
+      </Later>
       {sheet && (
         <CalendarSheet
           open={sheet}

@@ -1,16 +1,20 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ContentPending } from '../../components/ContentPending';
 import { Text } from '../../components/Text';
 import { space } from '../../components/tokens';
+import { useOfficialEntries, useRoster } from '../../hooks/useContent';
 import { longDate } from '../../utils/dateText';
+import { addMonths, monthOf } from '../../utils/dates';
 import { EntryRow } from './EntryRow';
+import { useMonthEntries } from './useMonthEntries';
 
 /** @import {Entry} from '../../utils/calendar/entry' */
 
+const COMING_UP = 3;
 const FIRST_ROWS = 6;
 const MORE_ROWS = 20;
 
@@ -23,47 +27,55 @@ function Heading({ children }) {
   );
 }
 
-/**
- * One day's entries, and the next few after it.
- *
- * @param {{
- *   date: string,
- *   entries: Entry[],
- *   complete: boolean,
- *   comingUp: Entry[],
- *   onOpen: (entry: Entry) => void,
- * }} props
- */
-export function DayList({ date, entries, complete, comingUp, onOpen }) {
-  const [expanded, setExpanded] = useState({ date, rows: FIRST_ROWS });
-  const rows = expanded.date === date ? expanded.rows : FIRST_ROWS;
-  return (
-    <View style={styles.list}>
-      <Heading>{longDate(date)}</Heading>
-      {/* Rows hold no state, so reusing them by position makes a change of day cheaper. */}
-      {entries.slice(0, rows).map((entry, index) => (
-        <EntryRow key={index} entry={entry} onOpen={onOpen} />
-      ))}
-      {entries.length > rows && (
-        <Button
-          look="raised"
-          label={`Show more (${entries.length - rows} left)`}
-          onPress={() => setExpanded({ date, rows: rows + MORE_ROWS })}
-        />
-      )}
-      {!complete && <ContentPending name="official dates" />}
-      {complete && entries.length === 0 && (
-        <Banner
-          icon={CalendarHeart}
-          message="Nothing on this day. Tap + to add a plan of your own."
-        />
-      )}
-      {comingUp.length > 0 && <Heading>Coming up</Heading>}
-      {comingUp.map((entry, index) => (
-        <EntryRow key={index} entry={entry} withDate onOpen={onOpen} />
-      ))}
-    </View>
-  );
+/** @type {(date: string, filtered: boolean) => {entries: Entry[], comingUp: Entry[], complete: boolean}} */
+function useDay(date, filtered) {
+  const month = monthOf(date);
+  const { days, complete } = useMonthEntries(month, filtered);
+  const nextMonth = useMonthEntries(addMonths(month, 1), filtered);
+  // Loaded ahead, so that dots are there when the month turns, and names when an entry opens.
+  useRoster();
+  useOfficialEntries(addMonths(month, -1));
+  const comingUp = [...days, ...nextMonth.days]
+    .flatMap(([day, entries]) => (day > date ? entries : []))
+    .slice(0, COMING_UP);
+  return { entries: days.get(date) ?? [], comingUp, complete };
 }
+
+/** One day's entries, and the next few after it. */
+export const DayList = memo(
+  /** @param {{date: string, filtered: boolean, onOpen: (entry: Entry) => void}} props */
+  function DayList({ date, filtered, onOpen }) {
+    const { entries, comingUp, complete } = useDay(date, filtered);
+    const [expanded, setExpanded] = useState({ date, rows: FIRST_ROWS });
+    const rows = expanded.date === date ? expanded.rows : FIRST_ROWS;
+    return (
+      <View style={styles.list}>
+        <Heading>{longDate(date)}</Heading>
+        {/* Rows hold no state, so reusing them by position makes a change of day cheaper. */}
+        {entries.slice(0, rows).map((entry, index) => (
+          <EntryRow key={index} entry={entry} onOpen={onOpen} />
+        ))}
+        {entries.length > rows && (
+          <Button
+            look="raised"
+            label={`Show more (${entries.length - rows} left)`}
+            onPress={() => setExpanded({ date, rows: rows + MORE_ROWS })}
+          />
+        )}
+        {!complete && <ContentPending name="official dates" />}
+        {complete && entries.length === 0 && (
+          <Banner
+            icon={CalendarHeart}
+            message="Nothing on this day. Tap + to add a plan of your own."
+          />
+        )}
+        {comingUp.length > 0 && <Heading>Coming up</Heading>}
+        {comingUp.map((entry, index) => (
+          <EntryRow key={index} entry={entry} withDate onOpen={onOpen} />
+        ))}
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({ list: { gap: space.sm }, heading: { paddingTop: space.xs } });

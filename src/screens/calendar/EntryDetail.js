@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Later } from '../../components/Later';
 import { SaveFailure } from '../../components/SaveFailure';
 import { SheetPage } from '../../components/Sheet';
 import { layout } from '../../components/tokens';
@@ -102,7 +103,9 @@ export function EntryDetail({ entries, entry, onShow, onEdit, onClose }) {
         <EntrySummary entry={entry} />
       )}
       <SaveFailure inset />
-      <EntryAlarms entry={entry} />
+      <Later>
+        <EntryAlarms entry={entry} />
+      </Later>
     </SheetPage>
   );
 }

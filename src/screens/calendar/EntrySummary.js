@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { IconDisc } from '../../components/IconDisc';
 import { Text } from '../../components/Text';
@@ -22,41 +22,43 @@ function useTalentNames(talentIds) {
   }, [roster, talentIds]);
 }
 
-/** @param {{entry: import('../../utils/calendar/entry').Entry}} props */
-export function EntrySummary({ entry }) {
-  const names = useTalentNames(entry.talentIds);
-  const kind = kindOf(entry);
-  const { date, time } = localSlot(entry);
-  const agencyTime = entry.source === 'official' && agencyTimeText(entry);
-  return (
-    <View style={layout.stack}>
-      <View style={layout.row}>
-        <IconDisc icon={kind.icon} colour={entry.colorHex} size={52} />
-        <View style={layout.rest}>
-          <Text variant="label" tone="accent">
-            {entry.source === 'official' ? `Official · ${kind.name}` : kind.name}
-          </Text>
-          <Text variant="heading" level={3}>
-            {entry.title}
-          </Text>
+export const EntrySummary = memo(
+  /** @param {{entry: import('../../utils/calendar/entry').Entry}} props */
+  function EntrySummary({ entry }) {
+    const names = useTalentNames(entry.talentIds);
+    const kind = kindOf(entry);
+    const { date, time } = localSlot(entry);
+    const agencyTime = entry.source === 'official' && agencyTimeText(entry);
+    return (
+      <View style={layout.stack}>
+        <View style={layout.row}>
+          <IconDisc icon={kind.icon} colour={entry.colorHex} size={52} />
+          <View style={layout.rest}>
+            <Text variant="label" tone="accent">
+              {entry.source === 'official' ? `Official · ${kind.name}` : kind.name}
+            </Text>
+            <Text variant="heading" level={3}>
+              {entry.title}
+            </Text>
+          </View>
         </View>
-      </View>
-      <View>
-        <Text variant="strong">
-          {longDate(date)}, {time ?? 'all day'}
-        </Text>
-        {agencyTime && (
+        <View>
+          <Text variant="strong">
+            {longDate(date)}, {time ?? 'all day'}
+          </Text>
+          {agencyTime && (
+            <Text variant="caption" tone="muted">
+              {agencyTime}
+            </Text>
+          )}
+        </View>
+        {entry.note && <Text>{entry.note}</Text>}
+        {names !== '' && (
           <Text variant="caption" tone="muted">
-            {agencyTime}
+            With {names}
           </Text>
         )}
       </View>
-      {entry.note && <Text>{entry.note}</Text>}
-      {names !== '' && (
-        <Text variant="caption" tone="muted">
-          With {names}
-        </Text>
-      )}
-    </View>
-  );
-}
+    );
+  },
+);

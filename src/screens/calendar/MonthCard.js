@@ -1,6 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Later } from '../../components/Later';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
@@ -17,47 +20,51 @@ const PADDING = space.xs;
 /** Seven targets, the padding and the border. */
 const LEAST_WIDTH = 7 * TARGET + 2 * PADDING + 2;
 
-/**
- * @param {import('./MonthGrid').GridProps & {
- *   onMonth: (month: string) => void,
- *   onPickMonth: () => void,
- * }} props
- */
-export function MonthCard({ onMonth, onPickMonth, ...grid }) {
-  const dispatch = useAppDispatch();
-  const { accent } = useTheme();
-  const { width } = useWindowDimensions();
-  const filtered = useFan((fan) => fan.profile.onlyFavoriteUnit);
-  // On the narrowest phones the card reaches into the screen's margins.
-  const marginHorizontal = Math.max(-space.lg, Math.min(0, (width - LEAST_WIDTH) / 2 - space.lg));
+export const MonthCard = memo(
+  /**
+   * @param {import('./MonthGrid').GridProps & {
+   *   onMonth: (month: string) => void,
+   *   onPickMonth: () => void,
+   * }} props
+   */
+  function MonthCard({ onMonth, onPickMonth, ...grid }) {
+    const dispatch = useAppDispatch();
+    const { accent } = useTheme();
+    const { width } = useWindowDimensions();
+    const filtered = useFan((fan) => fan.profile.onlyFavoriteUnit);
+    // On the narrowest phones the card reaches into the screen's margins.
+    const marginHorizontal = Math.max(-space.lg, Math.min(0, (width - LEAST_WIDTH) / 2 - space.lg));
 
-  return (
-    <Card style={[styles.card, { marginHorizontal }]}>
-      <View style={[layout.row, styles.inset]}>
-        <Stepper
-          noun="month"
-          canStep={(step) => isInRange(`${addMonths(grid.month, step)}-01`)}
-          onStep={(step) => onMonth(addMonths(grid.month, step))}
-        >
-          <Touchable onPress={onPickMonth} style={[layout.rest, layout.centre, styles.month]}>
-            <Text variant="heading" centred aria-live="polite" style={styles.shrink}>
-              {monthText(grid.month)}
-            </Text>
-            <ChevronDown size={18} color={accent} />
-          </Touchable>
-        </Stepper>
-      </View>
-      <MonthGrid {...grid} />
-      <View style={styles.inset}>
-        <Toggle
-          label="Favourite’s unit only"
-          value={filtered}
-          onChange={(on) => dispatch(fanActions.favouriteFilterSwitched(on))}
-        />
-      </View>
-    </Card>
-  );
-}
+    return (
+      <Card style={[styles.card, { marginHorizontal }]}>
+        <View style={[layout.row, styles.inset]}>
+          <Stepper
+            noun="month"
+            canStep={(step) => isInRange(`${addMonths(grid.month, step)}-01`)}
+            onStep={(step) => onMonth(addMonths(grid.month, step))}
+          >
+            <Touchable onPress={onPickMonth} style={[layout.rest, layout.centre, styles.month]}>
+              <Text variant="heading" centred aria-live="polite" style={styles.shrink}>
+                {monthText(grid.month)}
+              </Text>
+              <Icon glyph={ChevronDown} color={accent} />
+            </Touchable>
+          </Stepper>
+        </View>
+        <MonthGrid {...grid} />
+        <View style={[styles.inset, styles.filter]}>
+          <Later>
+            <Toggle
+              label="Favourite’s unit only"
+              value={filtered}
+              onChange={(on) => dispatch(fanActions.favouriteFilterSwitched(on))}
+            />
+          </Later>
+        </View>
+      </Card>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: {
@@ -67,6 +74,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   inset: { paddingHorizontal: space.md },
+  filter: { minHeight: TARGET },
   month: { flexDirection: 'row', gap: space.xs },
   shrink: { flexShrink: 1 },
 });

@@ -5,21 +5,22 @@ import { selectZone } from '../../services/store/selectors';
 import { entriesByDay, favouriteFilter } from '../../utils/calendar/month';
 
 /**
- * The fan's own and the official entries of a month, by day, through the favourite filter.
+ * The fan's own and the official entries of a month, by day.
  *
  * @param {string} month
+ * @param {boolean} filtered Whether to keep to the favourite's unit.
  */
-export function useMonthEntries(month) {
+export function useMonthEntries(month, filtered) {
   const official = useOfficialEntries(month);
   const own = useFan((fan) => fan.entries);
   const watched = useFan((fan) => fan.watched);
-  const { onlyFavoriteUnit, favoriteTalentId } = useFan((fan) => fan.profile);
-  const roster = useRoster();
+  const favoriteTalentId = useFan((fan) => fan.profile.favoriteTalentId);
+  const roster = useRoster(filtered);
   const zone = useAppSelector(selectZone);
 
   const filter = useMemo(
-    () => (onlyFavoriteUnit && roster ? favouriteFilter(roster, favoriteTalentId) : () => true),
-    [onlyFavoriteUnit, roster, favoriteTalentId],
+    () => (filtered && roster ? favouriteFilter(roster, favoriteTalentId) : () => true),
+    [filtered, roster, favoriteTalentId],
   );
   // Entries with alarms show even while the rest can't be read.
   const agency = official ?? watched;

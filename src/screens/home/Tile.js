@@ -10,7 +10,7 @@ import { useTheme } from '../../hooks/useTheme';
  * @param {{
  *   name: string,
  *   detail: string,
- *   icon: import('../../components/Button').Icon,
+ *   icon: import('../../components/Icon').Glyph,
  *   badge?: number,
  *   onPress: () => void,
  * }} props

@@ -2,6 +2,7 @@ import Cookie from 'lucide-react-native/icons/cookie';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Later } from '../../components/Later';
 import { PattableMascot } from '../../components/PattableMascot';
 import { Screen } from '../../components/Screen';
 import { layout } from '../../components/tokens';
@@ -19,8 +20,10 @@ export function MascotScreen() {
         <Button grow look="raised" label="Pat" icon={HandHeart} onPress={care.pat} />
         <Button grow look="raised" label="Feed" icon={Cookie} onPress={care.feed} />
       </View>
-      <StatsCard mascot={care.mascot} />
-      <TraitsCard traits={care.mascot.traits} grownWith={care.mascot.grownWith} />
+      <Later>
+        <StatsCard mascot={care.mascot} />
+        <TraitsCard traits={care.mascot.traits} grownWith={care.mascot.grownWith} />
+      </Later>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { layout, radius, space, textWidth } from '../../components/tokens';
 import { useTheme } from '../../hooks/useTheme';
@@ -23,22 +24,19 @@ export const TraitsCard = memo(
           Traits
         </Text>
         <View style={layout.wrap}>
-          {TRAITS.map((trait) => {
-            const Icon = ICONS[trait];
-            return (
-              <View
-                key={trait}
-                accessible
-                role="group"
-                aria-label={`${TRAIT_NAMES[trait]}: ${traits[trait]}`}
-                style={[layout.centre, styles.trait, { backgroundColor: well }]}
-              >
-                <Icon size={22} color={accent} />
-                <Text variant="caption">{TRAIT_NAMES[trait]}</Text>
-                <Text variant="strong">{traits[trait]}</Text>
-              </View>
-            );
-          })}
+          {TRAITS.map((trait) => (
+            <View
+              key={trait}
+              accessible
+              role="group"
+              aria-label={`${TRAIT_NAMES[trait]}: ${traits[trait]}`}
+              style={[layout.centre, styles.trait, { backgroundColor: well }]}
+            >
+              <Icon glyph={ICONS[trait]} size={22} color={accent} />
+              <Text variant="caption">{TRAIT_NAMES[trait]}</Text>
+              <Text variant="strong">{traits[trait]}</Text>
+            </View>
+          ))}
         </View>
         <Text variant="caption" tone="muted">
           Visits from 05:00 to 10:00 add to Morning, and from 22:00 to 03:00 to Night. Each time

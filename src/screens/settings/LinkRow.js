@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { useCardStyle } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { layout } from '../../components/tokens';
@@ -18,7 +19,7 @@ export function LinkRow({ label, detail, picture, onPress }) {
           {detail}
         </Text>
       </View>
-      <ChevronRight size={20} color={muted} />
+      <Icon glyph={ChevronRight} color={muted} />
     </Touchable>
   );
 }

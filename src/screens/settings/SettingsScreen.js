@@ -7,6 +7,7 @@ import { AlarmStatus, BADGE_ONLY } from '../../components/AlarmStatus';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/IconDisc';
+import { Later } from '../../components/Later';
 import { Penlight } from '../../components/Penlight';
 import { ResetDialog } from '../../components/ResetDialog';
 import { Screen } from '../../components/Screen';
@@ -47,23 +48,25 @@ export function SettingsScreen() {
           </Text>
         )}
       </Card>
-      <ContentCard />
-      <PrivacyCard />
-      <LinkRow
-        label="Licences"
-        detail="The open-source work in this app"
-        picture={<IconDisc icon={ScrollText} />}
-        onPress={() => navigate('Licences')}
-      />
-      <Card>
-        <Text variant="caption" tone="muted">
-          Delete everything of yours from this device and start again with a new egg.
+      <Later>
+        <ContentCard />
+        <PrivacyCard />
+        <LinkRow
+          label="Licences"
+          detail="The open-source work in this app"
+          picture={<IconDisc icon={ScrollText} />}
+          onPress={() => navigate('Licences')}
+        />
+        <Card>
+          <Text variant="caption" tone="muted">
+            Delete everything of yours from this device and start again with a new egg.
+          </Text>
+          <Button label="Reset" icon={Trash} look="danger" onPress={() => setAskingToReset(true)} />
+        </Card>
+        <Text variant="caption" tone="onFill" centred>
+          Idol Fan Companion {version}
         </Text>
-        <Button label="Reset" icon={Trash} look="danger" onPress={() => setAskingToReset(true)} />
-      </Card>
-      <Text variant="caption" tone="onFill" centred>
-        Idol Fan Companion {version}
-      </Text>
+      </Later>
       {askingToReset && (
         <ResetDialog reset={() => dispatch(resetFan())} onCancel={() => setAskingToReset(false)} />
       )}

@@ -1,4 +1,9 @@
-/** @type {typeof fetch} Chrome gives a 304 an empty body, which axios then fails to count. */
+/**
+ * Chrome gives a 304 an empty body, which axios then fails to count.
+ *
+ * @param {RequestInfo | URL} input
+ * @param {RequestInit} [init]
+ */
 async function fetchBodiless304(input, init) {
   const response = await fetch(input, init);
   return response.status === 304 ? new Response(null, response) : response;

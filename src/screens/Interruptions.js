@@ -1,0 +1,29 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { useAppSelector } from '../hooks/useStore';
+import { RingingAlarm } from './calendar/RingingAlarm';
+import { GrowthCelebration } from './mascot/GrowthCelebration';
+
+/**
+ * What can break in on any screen: a tapped notification, a ringing alarm, a mascot that has grown.
+ *
+ * @param {{navigation: import('@react-navigation/native').NavigationContainerRef<ReactNavigation.RootParamList>}} props
+ */
+export function Interruptions({ navigation }) {
+  const routeName = useSyncExternalStore(
+    (onChange) => navigation.addListener('state', onChange),
+    () => navigation.getCurrentRoute()?.name,
+  );
+  const entryIsRequested = useAppSelector((state) => state.device.requestedEntryId !== null);
+
+  useEffect(() => {
+    if (entryIsRequested && routeName !== 'Calendar') navigation.navigate('Calendar');
+  }, [entryIsRequested, routeName, navigation]);
+
+  const showsMascot = routeName === 'Home' || routeName === 'Mascot';
+  return (
+    <>
+      {routeName !== 'Calendar' && <RingingAlarm />}
+      {showsMascot && !entryIsRequested && <GrowthCelebration />}
+    </>
+  );
+}
