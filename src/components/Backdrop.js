@@ -38,7 +38,7 @@ export function Backdrop({ children }) {
             </LinearGradient>
           </Defs>
           <Rect width={1000} height={1000} fill="url(#backdrop)" />
-          <Path d={SPARKLES} fill={sparkle} fillOpacity={0.45} />
+          <Path d={SPARKLES} fill={sparkle} fillOpacity={0.3} />
         </Svg>
       </View>
       <View role="main" style={[layout.fill, layout.column]}>

@@ -11,7 +11,7 @@ import { Later } from './Later';
 import { SearchBox } from './SearchBox';
 import { TalentTile } from './TalentTile';
 import { Text } from './Text';
-import { layout, space } from './tokens';
+import { COLUMN_WIDTH, layout, space, textScale } from './tokens';
 
 /** @import {Talent, Unit, UnitGroup} from '../utils/roster' */
 
@@ -49,8 +49,8 @@ function UnitHeading({ unit }) {
 export function TalentPicker({ selectedId, onSelect }) {
   const roster = useRoster();
   const [query, setQuery] = useState('');
-  const { width, fontScale } = useWindowDimensions();
-  const columns = width / fontScale < 280 ? 2 : 3;
+  const [scale] = useState(textScale);
+  const columns = Math.min(useWindowDimensions().width, COLUMN_WIDTH) / scale < 300 ? 2 : 3;
   const groups = useMemo(() => roster && groupByUnit(roster), [roster]);
   const rows = useMemo(
     () => groups && toRows(searchGroups(groups, query), columns),
@@ -101,7 +101,7 @@ export function TalentPicker({ selectedId, onSelect }) {
               renderItem={renderRow}
               keyExtractor={(row) => row.key}
               getItemType={(row) => (row.unit ? 'first' : 'rest')}
-              drawDistance={120}
+              drawDistance={250}
               keyboardShouldPersistTaps="handled"
             />
           )}

@@ -18,6 +18,12 @@ export const textWidth = (points) =>
     inBrowser ? `min(${scalable(points)}, 100%)` : Math.min(points * PixelRatio.getFontScale(), 288)
   );
 
+/** How much larger than usual the fan has asked for text to be. */
+export const textScale = () =>
+  inBrowser
+    ? parseFloat(globalThis.getComputedStyle(globalThis.document.body).fontSize) / 16
+    : PixelRatio.getFontScale();
+
 /** @type {(size: number, lineHeight: number, fontWeight: '400' | '600') => import('react-native').TextStyle} */
 const font = (size, lineHeight, fontWeight) => ({
   fontFamily: inBrowser ? 'Fredoka, system-ui, sans-serif' : 'Fredoka',

@@ -34,18 +34,26 @@ export const textOn = (background) => (luminance(background) > MID_LIGHTNESS ? B
 /** @type {(base: string, added: string, amount: number) => string} */
 export const mix = (base, added, amount) => colord(base).mix(added, amount, 'rgb').toHex();
 
+/** @param {string} colour */
+export const isGrey = (colour) => colord(colour).toHsl().s < 15;
+
 /**
- * Shades a colour, keeping its hue, until it can be read as text on the background.
+ * Shades a colour, keeping its hue and saturation, until it can be read as text on the background.
  *
  * @type {(colour: string, background: string) => string}
  */
 export function readableOn(colour, background) {
-  const target = textOn(background);
-  for (let amount = 0; amount < 1; amount += 0.04) {
-    const shade = mix(colour, target, amount);
+  const extreme = textOn(background);
+  const { h, s, l } = colord(colour).toHsl();
+  for (
+    let lightness = l;
+    lightness >= 0 && lightness <= 100;
+    lightness += extreme === WHITE ? 3 : -3
+  ) {
+    const shade = colord({ h, s, l: lightness }).toHex();
     if (contrast(shade, background) >= 4.5) return shade;
   }
-  return target;
+  return extreme;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { BLACK, WHITE, contrast, mix, readableOn, textOn } from './colour';
+import { BLACK, WHITE, contrast, isGrey, mix, readableOn, textOn } from './colour';
 
 /** Shown until a favourite is chosen. */
 export const AGENCY_COLOUR = '#5B3FD6';
@@ -19,7 +19,8 @@ export function paletteFor(fill, dark) {
   const text = dark ? '#F7F4FC' : INK;
   // The well is further from white, or from ink, than the card: what reads on it reads on both.
   const well = mix(mix(card, fill, 0.1), text, dark ? 0.05 : 0.025);
-  const accent = readableOn(fill, well);
+  // A grey label would look disabled.
+  const accent = isGrey(fill) ? text : readableOn(fill, well);
   return {
     dark,
     fill,
@@ -34,7 +35,7 @@ export function paletteFor(fill, dark) {
     text,
     muted: readableOn(mix(text, card, 0.4), well),
     accent,
-    /** The fill where it shows against the well, since a bar has nothing else to be seen by. */
+    /** The fill where it shows against the well, for marks that have nothing else to be seen by. */
     meter: contrast(fill, well) < 1.4 ? accent : fill,
     danger: readableOn('#E0244D', well),
     /** Keeps a card or a swatch apart from a ground of the same colour. */

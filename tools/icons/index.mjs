@@ -48,7 +48,6 @@ await save(`${ANDROID}/drawable/ic_notification.xml`, silhouette({ dp: 24, units
 // iOS rounds the corners itself, and refuses an icon with transparency.
 await savePng(`${IOS}/icon.png`, 1024, svg(VISIBLE_AREA, BACKGROUND + FOREGROUND));
 
-await save('web/public/icon.svg', tile(16));
 await savePng('web/public/icon-192.png', 192, tile(16));
 await savePng('web/public/icon-512.png', 512, tile(16));
 

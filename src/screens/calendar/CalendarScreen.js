@@ -65,16 +65,13 @@ export function CalendarScreen() {
       title="Calendar"
       onBack={useGoBack()}
       action={
-        <>
-          {date !== today && <Button label="Today" look="raised" onPress={() => setDate(today)} />}
-          <Button
-            label="Add entry"
-            icon={Plus}
-            iconOnly
-            look="raised"
-            onPress={() => setSheet({ page: 'editor' })}
-          />
-        </>
+        <Button
+          label="Add entry"
+          icon={Plus}
+          iconOnly
+          look="raised"
+          onPress={() => setSheet({ page: 'editor' })}
+        />
       }
     >
       {requestIsGone && (
@@ -93,7 +90,7 @@ export function CalendarScreen() {
         onPickMonth={pickMonth}
       />
       <Later>
-        <DayList date={listedDate} filtered={listIsFiltered} onOpen={openEntry} />
+        <DayList date={listedDate} filtered={listIsFiltered} onOpen={openEntry} onDate={setDate} />
       </Later>
       {sheet && (
         <CalendarSheet

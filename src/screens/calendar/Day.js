@@ -44,8 +44,8 @@ export const Day = memo(
         style={[
           layout.centre,
           styles.day,
-          selected && { backgroundColor: theme.fill, borderColor: theme.hairline },
-          isToday && { borderColor: theme.accent },
+          isToday && [styles.today, { borderColor: theme.accent }],
+          selected && { backgroundColor: theme.fill, borderColor: theme.meter },
         ]}
       >
         <DayNumber number={Number(date.slice(8))} selected={selected} />
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  today: { borderStyle: 'dotted' },
   dots: { position: 'absolute', bottom: 4, flexDirection: 'row', gap: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.round, borderWidth: 1 },
 });

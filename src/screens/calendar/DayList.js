@@ -5,8 +5,10 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ContentPending } from '../../components/ContentPending';
 import { Text } from '../../components/Text';
-import { space } from '../../components/tokens';
+import { layout, space } from '../../components/tokens';
 import { useOfficialEntries, useRoster } from '../../hooks/useContent';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectToday } from '../../services/store/selectors';
 import { longDate } from '../../utils/dateText';
 import { addMonths, monthOf } from '../../utils/dates';
 import { EntryRow } from './EntryRow';
@@ -43,14 +45,20 @@ function useDay(date, filtered) {
 
 /** One day's entries, and the next few after it. */
 export const DayList = memo(
-  /** @param {{date: string, filtered: boolean, onOpen: (entry: Entry) => void}} props */
-  function DayList({ date, filtered, onOpen }) {
+  /** @param {{date: string, filtered: boolean, onOpen: (entry: Entry) => void, onDate: (date: string) => void}} props */
+  function DayList({ date, filtered, onOpen, onDate }) {
     const { entries, comingUp, complete } = useDay(date, filtered);
+    const today = useAppSelector(selectToday);
     const [expanded, setExpanded] = useState({ date, rows: FIRST_ROWS });
     const rows = expanded.date === date ? expanded.rows : FIRST_ROWS;
     return (
       <View style={styles.list}>
-        <Heading>{longDate(date)}</Heading>
+        <View style={[layout.row, styles.top]}>
+          <View style={layout.rest}>
+            <Heading>{longDate(date)}</Heading>
+          </View>
+          {date !== today && <Button label="Today" look="bare" onPress={() => onDate(today)} />}
+        </View>
         {/* Rows hold no state, so reusing them by position makes a change of day cheaper. */}
         {entries.slice(0, rows).map((entry, index) => (
           <EntryRow key={index} entry={entry} onOpen={onOpen} />
@@ -78,4 +86,8 @@ export const DayList = memo(
   },
 );
 
-const styles = StyleSheet.create({ list: { gap: space.sm }, heading: { paddingTop: space.xs } });
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  top: { minHeight: 48 },
+  heading: { paddingTop: space.xs },
+});

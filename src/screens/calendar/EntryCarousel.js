@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
-import { scheduleOnRN } from 'react-native-worklets';
 import { layout, space } from '../../components/tokens';
 import { EntrySummary } from './EntrySummary';
 
@@ -28,26 +28,27 @@ export function EntryCarousel({ entries, index, size, onIndex }) {
     carousel.current?.scrollTo({ index, animated: false });
   }, [index]);
 
-  const { width } = size;
+  const width = size.width + 2 * space.lg;
+  const offset = useSharedValue(-index * width);
+  const last = entries.length - 1;
   const configureGesture = useCallback(
     (/** @type {import('react-native-reanimated-carousel').CarouselPanGesture} */ gesture) => {
-      const finishTurn = () =>
-        carousel.current?.scrollTo({ index: inView.current, animated: true });
       // Up and down belong to the sheet's own scrolling.
       gesture.activeOffsetX([-10, 10]).config.touchAction = 'pan-y';
       // Left to itself the carousel turns only for a flick, and springs back from a slow drag.
       gesture.onFinalize(({ translationX }) => {
         'worklet';
-        if (Math.abs(translationX) > width * 0.6) scheduleOnRN(finishTurn);
+        if (Math.abs(translationX) < width / 2) return;
+        offset.set(withTiming(-width * clamp(Math.round(-offset.get() / width), 0, last)));
       });
     },
-    [width],
+    [width, offset, last],
   );
 
   // Halfway, not at rest, so that the alarms below always belong to the entry that is in view.
   /** @param {number} progress */
   function follow(progress) {
-    const nearest = Math.max(0, Math.min(entries.length - 1, Math.round(progress)));
+    const nearest = Math.round(progress);
     if (nearest === inView.current) return;
     inView.current = nearest;
     onIndex(nearest);
@@ -59,12 +60,13 @@ export function EntryCarousel({ entries, index, size, onIndex }) {
         ref={carousel}
         data={entries}
         defaultIndex={firstIndex}
+        scrollOffsetValue={offset}
         loop={false}
         renderWindowSize={3}
         onConfigurePanGesture={configureGesture}
         onProgressChange={follow}
         style={{
-          width: width + 2 * space.lg,
+          width,
           height: heights[entries[index].id] ?? size.height,
         }}
         renderItem={({ item }) => (

@@ -19,7 +19,8 @@ const FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  weekday: { width: `${COLUMN_PERCENT}%` },
+  // In points, so that a browser's large text can't outgrow the column.
+  weekday: { width: `${COLUMN_PERCENT}%`, fontSize: 14 },
 });
 
 // Each day says its own weekday to a screen reader.
