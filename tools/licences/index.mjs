@@ -28,6 +28,6 @@ const json = await format(JSON.stringify(licences), {
 if (!options.check) {
   writeFileSync(filepath, json);
 } else if (readFileSync(filepath, 'utf8') !== json) {
-  console.error(`${LIST} is out of date. Run: node tools/licences/index.mjs`);
+  console.error(`${LIST} is out of date. Run: npm run licences`);
   process.exitCode = 1;
 }
