@@ -1,5 +1,6 @@
 // Single manifest values, read the way editors type them.
 import { colord } from 'colord';
+import moment from 'moment';
 import * as v from 'valibot';
 import { KINDS } from '../utils/calendar/entry';
 import { isCalendarDate, twoDigits } from '../utils/dates';
@@ -60,11 +61,19 @@ export const wholeNumber = v.pipe(
   v.safeInteger(),
 );
 
+const MONTH_NAME_FORMATS = ['D MMM YYYY', 'D MMMM YYYY', 'MMM D YYYY', 'MMMM D YYYY'];
+
+/** Numbers must have the year first, since 03/04/2027 could be either month. */
 export const date = v.pipe(
-  spelled(
-    /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)日?$/,
-    ([year, month, day]) => `${year}-${twoDigits(month)}-${twoDigits(day)}`,
-  ),
+  v.union([
+    spelled(
+      /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)日?$/,
+      ([year, month, day]) => `${year}-${twoDigits(month)}-${twoDigits(day)}`,
+    ),
+    spelled(/^0?(\w+)[ -]0?(\w+),?[ -](\d{4})$/, (parts) =>
+      moment.utc(parts.join(' '), MONTH_NAME_FORMATS, true).format('YYYY-MM-DD'),
+    ),
+  ]),
   v.check(isCalendarDate),
 );
 
@@ -99,7 +108,12 @@ export const colour = spelled(/^#?([\da-f]{3}|[\da-f]{6})$/, ([digits]) =>
 export const kind = v.fallback(
   v.pipe(
     text,
-    v.transform((value) => value.toLowerCase().replace(/[^a-z]/g, '')),
+    v.transform((value) =>
+      value
+        .normalize('NFKC')
+        .toLowerCase()
+        .replace(/[^a-z]/g, ''),
+    ),
     v.transform((letters) => KINDS.find((known) => known.replace('_', '') === letters) ?? 'other'),
   ),
   'other',

@@ -29,7 +29,7 @@ function parseJson(body) {
   try {
     return JSON.parse(json);
   } catch {
-    throw new ContentError('The download was cut off or damaged.');
+    throw new ContentError('The download was cut off, or is not valid JSON.');
   }
 }
 
