@@ -5,11 +5,12 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { borderOf, layout, radius, space } from './tokens';
 
-/** @type {Record<'filled' | 'soft' | 'danger' | 'raised' | 'bare', {ground: 'fill' | 'well' | 'card' | 'clear', tone: import('./Text').Tone}>} */
+/** @type {Record<'filled' | 'soft' | 'danger' | 'final' | 'raised' | 'bare', {ground: 'fill' | 'well' | 'card' | 'danger' | 'clear', tone: import('./Text').Tone}>} */
 const LOOKS = {
   filled: { ground: 'fill', tone: 'onFill' },
   soft: { ground: 'well', tone: 'accent' },
   danger: { ground: 'well', tone: 'danger' },
+  final: { ground: 'danger', tone: 'card' },
   // These two are for the coloured background, where a filled button would vanish.
   raised: { ground: 'card', tone: 'accent' },
   bare: { ground: 'clear', tone: 'onFill' },

@@ -31,7 +31,7 @@ export function Confirm({
       </View>
       <View style={layout.wrap}>
         <Button grow look="soft" label={cancelLabel} onPress={onCancel} />
-        <Button grow look="danger" label={confirmLabel} onPress={onConfirm} />
+        <Button grow look="final" label={confirmLabel} onPress={onConfirm} />
       </View>
     </View>
   );

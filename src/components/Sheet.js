@@ -38,12 +38,13 @@ export function Sheet({ label, onClose, tall, children }) {
  * @param {{
  *   title: string,
  *   onClose: () => void,
+ *   scroller?: React.Ref<ScrollView>,
  *   actions?: React.ReactNode,
  *   footer?: React.ReactNode,
  *   children: React.ReactNode,
  * }} props
  */
-export function SheetPage({ title, onClose, actions, footer, children }) {
+export function SheetPage({ title, onClose, scroller, actions, footer, children }) {
   const { hairline } = useTheme();
   return (
     <>
@@ -54,7 +55,11 @@ export function SheetPage({ title, onClose, actions, footer, children }) {
         {actions}
         <Button label="Close" icon={X} iconOnly look="soft" onPress={onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer && <View style={[styles.footer, { borderColor: hairline }]}>{footer}</View>}

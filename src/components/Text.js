@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { type } from './tokens';
 
-/** @typedef {'text' | 'muted' | 'accent' | 'danger' | 'onFill'} Tone */
+/** @typedef {'text' | 'muted' | 'accent' | 'danger' | 'onFill' | 'card'} Tone */
 
 /**
  * @param {import('react-native').TextProps & {

@@ -1,17 +1,24 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** The answer comes asynchronously, so the latest one is kept for the next caller. */
-let lastKnown = false;
+// One subscription serves every caller: the browser's version can't tell two listeners apart.
+let reduced = false;
+/** @type {Set<() => void>} */
+const listeners = new Set();
 
-export function useReducedMotion() {
-  const [reduced, setReduced] = useState(lastKnown);
-  useEffect(() => {
-    /** @param {boolean} value */
-    const update = (value) => setReduced((lastKnown = value));
-    AccessibilityInfo.isReduceMotionEnabled().then(update);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', update);
-    return () => subscription?.remove();
-  }, []);
-  return reduced;
+/** @param {boolean} value */
+function update(value) {
+  reduced = value;
+  listeners.forEach((listener) => listener());
 }
+
+AccessibilityInfo.isReduceMotionEnabled().then(update);
+AccessibilityInfo.addEventListener('reduceMotionChanged', update);
+
+/** @param {() => void} listener */
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useReducedMotion = () => useSyncExternalStore(subscribe, () => reduced);

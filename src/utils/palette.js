@@ -18,7 +18,11 @@ export function paletteFor(fill, dark) {
   const card = dark ? mix(INK, fill, 0.07) : mix(WHITE, fill, 0.025);
   const text = dark ? '#F7F4FC' : INK;
   // The well is further from white, or from ink, than the card: what reads on it reads on both.
-  const well = mix(mix(card, fill, 0.1), text, dark ? 0.05 : 0.025);
+  const well = mix(
+    mix(card, fill, !dark && onFill === WHITE ? 0.05 : 0.1),
+    text,
+    dark ? 0.05 : 0.025,
+  );
   // A grey label would look disabled.
   const accent = isGrey(fill) ? text : readableOn(fill, well);
   return {

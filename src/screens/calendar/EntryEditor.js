@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { useImperativeHandle, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import uuid from 'react-native-uuid';
 import { Button } from '../../components/Button';
@@ -54,6 +54,7 @@ export function EntryEditor({ ref, entry, date, onSaved, onClose }) {
   const [draft, setDraft] = useState(original);
   const [refusedAt, setRefusedAt] = useState(0);
   const [asking, setAsking] = useState(/** @type {'discard' | 'delete' | null} */ (null));
+  const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
   const changed = JSON.stringify(draft) !== JSON.stringify(original);
   const errors = refusedAt ? readDraft(draft, { id, original, now: refusedAt }).errors : {};
   const faults = Object.entries(FIELD_NAMES).filter(
@@ -68,8 +69,15 @@ export function EntryEditor({ ref, entry, date, onSaved, onClose }) {
 
   async function save() {
     const now = Date.now();
-    const { entry: valid } = readDraft(draft, { id, original, now });
-    if (!valid) return setRefusedAt(now);
+    const { entry: valid, errors: found } = readDraft(draft, { id, original, now });
+    if (!valid) {
+      setRefusedAt(now);
+      // The alarms are at the bottom, and the other fields at the top.
+      if (found.title || found.date || found.time || found.note)
+        scroller.current?.scrollTo({ y: 0 });
+      else scroller.current?.scrollToEnd();
+      return;
+    }
     dispatch(fanActions.entrySaved({ entry: valid, offsets: draft.offsets, now }));
     await dispatch(saveNow());
     onSaved(valid);
@@ -118,6 +126,7 @@ export function EntryEditor({ ref, entry, date, onSaved, onClose }) {
     <SheetPage
       title={entry ? 'Edit entry' : 'New entry'}
       onClose={requestClose}
+      scroller={scroller}
       footer={renderFooter()}
     >
       <EntryFields

@@ -16,7 +16,7 @@ import { useTheme } from '../../hooks/useTheme';
  * }} props
  */
 export function Tile({ name, detail, icon, badge = 0, onPress }) {
-  const { danger, card } = useTheme();
+  const { danger } = useTheme();
   return (
     <Touchable onPress={onPress} style={[useCardStyle(), styles.tile]}>
       <IconDisc icon={icon} size={48} />
@@ -28,7 +28,7 @@ export function Tile({ name, detail, icon, badge = 0, onPress }) {
       </View>
       {badge > 0 && (
         <View aria-hidden style={[layout.centre, styles.badge, { backgroundColor: danger }]}>
-          <Text variant="label" style={{ color: card }}>
+          <Text variant="label" tone="card">
             {badge}
           </Text>
         </View>

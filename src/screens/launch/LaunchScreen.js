@@ -1,8 +1,9 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Penlight } from '../../components/Penlight';
-import { PenlightCrowd } from '../../components/PenlightCrowd';
+import { IconDisc } from '../../components/IconDisc';
+import { CROWD_SPAN, PenlightCrowd } from '../../components/PenlightCrowd';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -12,10 +13,12 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { refreshContent } from '../../services/content/parts';
 
+const DISC = 190;
+
 /** The first download, which is the only one that the fan waits for. */
 export function LaunchScreen() {
   const dispatch = useAppDispatch();
-  const { fill } = useTheme();
+  const { spotlight } = useTheme();
   const failure = useContentFailure();
   const progress = useAppSelector((state) => state.content.progress ?? 0);
   return (
@@ -23,7 +26,7 @@ export function LaunchScreen() {
       <View style={styles.middle}>
         <View style={[layout.centre, styles.emblem]}>
           <PenlightCrowd />
-          <Penlight colour={fill} size={170} />
+          <IconDisc icon={Sparkles} colour={spotlight} size={DISC} />
         </View>
         <Text variant="display" tone="onFill" level={1} centred>
           Idol Fan
@@ -49,5 +52,5 @@ export function LaunchScreen() {
 
 const styles = StyleSheet.create({
   middle: { marginVertical: 'auto', gap: space.lg },
-  emblem: { height: 220 },
+  emblem: { height: DISC * CROWD_SPAN.height },
 });

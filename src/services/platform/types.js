@@ -3,6 +3,7 @@
  *
  * @typedef {object} Platform
  * @property {import('@react-native-async-storage/async-storage').AsyncStorage} storage The fan's own data.
+ * @property {() => void} protectStorage Asks that it not be cleared to make room. May be refused.
  * @property {Files} files The content cache.
  * @property {Notifications} notifications
  * @property {Tabs} tabs

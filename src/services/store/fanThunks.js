@@ -9,7 +9,8 @@ import { selectDueAlarms } from './selectors';
 /** @type {(choices: {talent: import('../../utils/roster').Talent, name: string, seed: number, allow: boolean}) => Thunk} */
 export const finishOnboarding =
   ({ allow, ...choices }) =>
-  async (dispatch) => {
+  async (dispatch, _getState, { platform }) => {
+    platform.protectStorage();
     dispatch(deviceChanged({ savingNewFan: true }));
     dispatch(fanActions.onboarded({ ...choices, installSeed: randomSeed(), now: Date.now() }));
     // Not awaited: a browser's prompt can be left unanswered for ever.
