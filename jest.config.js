@@ -4,7 +4,6 @@ const SOURCE_ONLY_PACKAGES = [
   '@react-navigation',
   '@reactvision',
   '@reduxjs',
-  '@shopify',
   'immer',
   'lucide-react-native',
   'react-redux',

@@ -9,7 +9,7 @@ const list = v.array(v.unknown());
 
 const manifestSchema = v.object({
   contentVersion: field.wholeNumber,
-  utcOffset: v.optional(v.unknown()),
+  utcOffset: field.optional(field.utcOffset),
   talents: list,
   units: list,
   stories: list,
@@ -45,6 +45,7 @@ export function parseManifest(body) {
     throw new ContentError('The published content has no usable talent.');
   }
   const key = v.getDotPath(result.issues[0]) ?? 'contentVersion';
+  if (key === 'utcOffset') throw new ContentError('The published utcOffset is not like +09:00.');
   throw new ContentError(
     `The published content has no ${key} ${LISTS.includes(key) ? 'list' : 'number'}.`,
   );

@@ -39,14 +39,13 @@ const entrySchema = v.object({
   title: field.text,
   date: field.date,
   time: field.optional(field.time),
-  utcOffset: v.optional(v.unknown()),
+  // Guessing at an unreadable offset would ring alarms at the wrong hour.
+  utcOffset: field.optional(field.utcOffset),
   note: field.minor(field.text),
   colorHex: field.minor(field.colour),
   kind: field.kind,
   talentIds: field.idList,
 });
-
-const offsetSchema = field.optional(field.utcOffset);
 
 /**
  * @template {v.GenericSchema} Schema
@@ -71,19 +70,15 @@ function readTalent(record, lastGood) {
   return { ...talent, colorHex: colorHex ?? colourFromId(talent.id) };
 }
 
-/** @type {(record: unknown, agencyOffset: unknown) => Entry | null} */
+/** @type {(record: unknown, agencyOffset?: number) => Entry | null} */
 function readEntry(record, agencyOffset) {
   const entry = read(entrySchema, record);
   if (!entry) return null;
-  const offset = field.isBlank(entry.utcOffset) ? agencyOffset : entry.utcOffset;
-  const utcOffset = entry.time ? read(offsetSchema, offset) : undefined;
-  // Guessing at an unreadable offset would ring alarms at the wrong hour.
-  if (utcOffset === null) return null;
   return {
     ...entry,
     id: entryId('official', entry.id),
     source: 'official',
-    utcOffset,
+    utcOffset: entry.time ? (entry.utcOffset ?? agencyOffset) : undefined,
     colorHex: entry.colorHex ?? KIND_COLOURS[entry.kind],
   };
 }

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../hooks/useTheme';
+import { TapShield } from './TapShield';
 import { layout, space } from './tokens';
 
 /**
@@ -33,6 +34,7 @@ export function Overlay({ label, onClose, closesOnScrim = true, children }) {
           onPress={closesOnScrim ? onClose : undefined}
           style={StyleSheet.absoluteFill}
         />
+        <TapShield view={label} fromStart />
       </KeyboardAvoidingView>
     </Modal>
   );

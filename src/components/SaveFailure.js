@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useLeaveWarning } from '../hooks/useLeaveWarning';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { saveNow } from '../services/store/fanThunks';
 import { Banner } from './Banner';
@@ -8,6 +9,7 @@ import { BottomNotice } from './BottomNotice';
 export function SaveFailure({ inset }) {
   const dispatch = useAppDispatch();
   const failed = useAppSelector((state) => state.device.saveFailed);
+  useLeaveWarning(failed);
   const Notice = inset ? Banner : BottomNotice;
   if (!failed) return null;
   return (

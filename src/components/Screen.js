@@ -2,6 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { layout, space } from './tokens';
 
@@ -12,6 +13,7 @@ import { layout, space } from './tokens';
  * @property {React.ReactNode} [action] Sits opposite Back.
  * @property {React.ReactNode} [footer] Stays in reach, above the keyboard.
  * @property {boolean} [ownScroll] For content that is itself a list.
+ * @property {string | number} [view] Changes when other buttons take the place of those just tapped.
  * @property {React.ReactNode} [children]
  */
 
@@ -20,7 +22,7 @@ import { layout, space } from './tokens';
  *
  * @param {ScreenProps} props
  */
-export function Screen({ title, onBack, action, footer, ownScroll, children }) {
+export function Screen({ title, onBack, action, footer, ownScroll, view = '', children }) {
   const { top, bottom } = useSafeAreaInsets();
   const clearOfHomeBar = { paddingBottom: bottom + space.lg };
   return (
@@ -54,6 +56,7 @@ export function Screen({ title, onBack, action, footer, ownScroll, children }) {
         </ScrollView>
       )}
       {footer && <View style={[layout.gutter, styles.footer, clearOfHomeBar]}>{footer}</View>}
+      <TapShield view={view} />
     </KeyboardAvoidingView>
   );
 }

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import chunk from 'lodash/chunk';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useRoster } from '../hooks/useContent';
 import { groupByUnit, searchGroups } from '../utils/roster';
 import { Banner } from './Banner';
@@ -42,7 +41,8 @@ function UnitHeading({ unit }) {
 }
 
 /**
- * Every talent, by unit. Only the rows in view are mounted.
+ * Every talent, by unit. Only rows near the view are mounted, and none is recycled, which would
+ * scramble the order that a keyboard or a screen reader goes through.
  *
  * @param {{selectedId?: string, onSelect: (talent: Talent) => void}} props
  */
@@ -94,14 +94,14 @@ export function TalentPicker({ selectedId, onSelect }) {
       <View style={layout.fill}>
         <Later>
           {rows && (
-            <FlashList
+            <FlatList
               // A new search starts from the top.
               key={query}
               data={rows}
               renderItem={renderRow}
               keyExtractor={(row) => row.key}
-              getItemType={(row) => (row.unit ? 'first' : 'rest')}
-              drawDistance={250}
+              initialNumToRender={6}
+              windowSize={3}
               keyboardShouldPersistTaps="handled"
             />
           )}

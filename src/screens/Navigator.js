@@ -22,6 +22,21 @@ const LINKING = {
   config: {
     screens: Object.fromEntries([ONBOARDING, ...ROUTES].map(({ name, path }) => [name, path])),
   },
+  /**
+   * Fixed keys keep a screen, and text typed in it, through a Back to before the last reload.
+   *
+   * @param {string} address
+   */
+  getStateFromPath(address) {
+    const path = address.replace(/^\/|\/?([?#].*)?$/g, '');
+    return {
+      index: Math.max(
+        0,
+        ROUTES.findIndex((route) => route.path === path),
+      ),
+      routes: ROUTES.map(({ name }) => ({ name, key: name })),
+    };
+  },
 };
 
 const DOCUMENT_TITLE = {

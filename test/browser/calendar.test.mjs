@@ -28,6 +28,7 @@ test('a drag and the buttons both move between a day’s entries', async (t) => 
   await sheet.getByText('Third').waitFor({ state: 'attached' });
   await eventually(inView, 'Second');
 
+  await sheet.getByText('Second').hover();
   const { y } = await sheet.getByText('Second').boundingBox();
   await page.mouse.move(350, y + 5);
   await page.mouse.down();
@@ -114,4 +115,43 @@ test('on the demo agency, a ticket deadline is in reach and its alarm rings', as
     async () => (await notifications(page)).map((text) => text.slice(0, 15)),
     ['Ticket deadline'],
   );
+});
+
+test('typed text survives Back after a reload, and leaving the page asks first', async (t) => {
+  const { page } = await openCalendar(t);
+  await page.reload();
+  await fillEntry(page, { title: 'Half a thought' });
+  await page.goBack();
+  await press(page, 'Keep editing');
+  assert.equal(await page.getByLabel('Title').inputValue(), 'Half a thought');
+  const [dialog] = await Promise.all([
+    page.waitForEvent('dialog'),
+    page.close({ runBeforeUnload: true }),
+  ]);
+  assert.equal(dialog.type(), 'beforeunload');
+  await dialog.accept();
+});
+
+test('a double tap on a row opens it, and touches no alarm', async (t) => {
+  const { page } = await openCalendar(t, { reducedMotion: 'reduce' });
+  await button(page, /^Ticket deadline/).hover();
+  // With time stopped, the second tap is as early as the shield expects however slow the machine.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  const { x, y } = await button(page, /^Ticket deadline/).boundingBox();
+  await page.mouse.click(x + 99, y + 9);
+  await page.clock.runFor(200);
+  const alarm = page.getByRole('checkbox', { name: /^1 day/ });
+  const box = await alarm.boundingBox();
+  await page.mouse.click(box.x + 99, box.y + 9);
+  assert.equal(await alarm.isChecked(), false);
+  await page.clock.runFor(200);
+  await alarm.check();
+});
+
+test('an alarm rings in the page too, even under an open sheet', async (t) => {
+  const { page } = await openCalendar(t);
+  await addEntry(page, { title: 'Soon', time: '13:00', alarm: 'At the time' });
+  await press(page, 'Add entry');
+  await jumpTo(page, '2027-03-01T13:00:00-05:00');
+  await see(page.getByRole('dialog').getByRole('alert'), 'Soon');
 });

@@ -86,6 +86,12 @@ test('350 talents stay usable: few are mounted, and the last is reached', async 
   await page.goto('/');
   await button(page, 'Talent 0').hover();
   assert.ok((await button(page, /^Talent/).count()) < 45);
+  await button(page, 'Talent 0').focus();
+  for (let next = 1; next <= 60; next++) {
+    await button(page, `Talent ${next}`).waitFor();
+    await page.keyboard.press('Tab');
+  }
+  assert.equal(await page.locator(':focus').textContent(), 'Talent 60');
   await eventually(async () => {
     await page.mouse.wheel(0, 3000);
     return button(page, 'Talent 349').isVisible();

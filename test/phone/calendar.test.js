@@ -77,6 +77,13 @@ test('a day’s entries can be stepped and swiped through, and the alarm is for 
   expect(tray.pending()).toMatchObject([{ title: 'Night single' }]);
 });
 
+test('an open entry that a sync takes away closes its sheet for good', async () => {
+  await press(/^Night single/);
+  await publish({ contentVersion: 2, officialEntries: [{ ...SINGLE, date: '2027-03-12' }] });
+  await press('Friday 12 March 2027, 1 entry');
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+});
+
 test('a far month is three taps away', async () => {
   await press('March 2027');
   await press('Previous year');

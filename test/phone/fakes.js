@@ -1,6 +1,5 @@
 // Puts the strict fakes in place of every native library. Everything of the app's own is real.
 import 'react-native-gesture-handler/jestSetup';
-import '@shopify/flash-list/jestSetup';
 import { FakeXMLHttpRequest } from '../fakes/network';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('../fakes/fs'));

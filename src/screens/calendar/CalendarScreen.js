@@ -9,7 +9,7 @@ import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useAppDispatch, useAppSelector, useFan } from '../../hooks/useStore';
 import { deviceChanged } from '../../services/store/deviceSlice';
-import { selectKeptEntry, selectToday } from '../../services/store/selectors';
+import { selectDueAlarms, selectKeptEntry, selectToday } from '../../services/store/selectors';
 import { localSlot } from '../../utils/calendar/entry';
 import { monthOf } from '../../utils/dates';
 import { CalendarSheet } from './CalendarSheet';
@@ -26,9 +26,13 @@ const NO_ENTRIES = [];
 export function CalendarScreen() {
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const [date, setDate] = useState(today);
+  const [chosenDate, setDate] = useState('');
+  const date = chosenDate || today;
   const [sheet, setSheet] = useState(/** @type {import('./CalendarSheet').Page | null} */ (null));
   const [requestIsGone, setRequestIsGone] = useState(false);
+  const bannerCount = useAppSelector(
+    (state) => state.fan.notices.length + selectDueAlarms(state).length,
+  );
 
   const month = monthOf(date);
   const filtered = useFan((fan) => fan.profile.onlyFavoriteUnit);
@@ -63,6 +67,7 @@ export function CalendarScreen() {
   return (
     <Screen
       title="Calendar"
+      view={`${sheet?.page} ${bannerCount}`}
       onBack={useGoBack()}
       action={
         <Button

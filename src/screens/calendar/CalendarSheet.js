@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Sheet } from '../../components/Sheet';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectKeptEntry } from '../../services/store/selectors';
@@ -6,6 +6,8 @@ import { monthOf } from '../../utils/dates';
 import { EntryDetail } from './EntryDetail';
 import { EntryEditor } from './EntryEditor';
 import { MonthPicker } from './MonthPicker';
+import { RingingAlarm } from './RingingAlarm';
+import { useMonthEntries } from './useMonthEntries';
 
 /** @import {Entry} from '../../utils/calendar/entry' */
 
@@ -30,10 +32,15 @@ export function CalendarSheet({ open, date, dayEntries, onOpen, onDate, onMonth 
   const close = () => onOpen(null);
   const openId = open.page === 'detail' ? open.entryId : null;
   const listed = dayEntries.find(({ id }) => id === openId);
-  // An entry with an alarm can be opened even if the filter hides it, or a sync just moved it.
-  const unlisted = useAppSelector((state) => selectKeptEntry(state, openId));
-  const entry = listed ?? unlisted;
-  if (open.page === 'detail' && !entry) return null;
+  // The open entry stays although the filter hides it, or a sync has just moved it with its alarms.
+  const { days, complete } = useMonthEntries(monthOf(date), false);
+  const kept = useAppSelector((state) => selectKeptEntry(state, openId));
+  const entry = listed ?? kept ?? days.get(date)?.find(({ id }) => id === openId);
+  const isMissing = openId !== null && !entry;
+  useEffect(() => {
+    if (isMissing && complete) onOpen(null);
+  }, [isMissing, complete, onOpen]);
+  if (isMissing) return null;
 
   return (
     <Sheet
@@ -72,6 +79,7 @@ export function CalendarSheet({ open, date, dayEntries, onOpen, onDate, onMonth 
           }}
         />
       )}
+      <RingingAlarm />
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import { ErrorText } from '../../components/ErrorText';
 import { SheetPage } from '../../components/Sheet';
 import { layout } from '../../components/tokens';
 import { useKeepMounted } from '../../hooks/useKeepMounted';
+import { useLeaveWarning } from '../../hooks/useLeaveWarning';
 import { useAppDispatch, useFan } from '../../hooks/useStore';
 import { fanActions } from '../../services/store/fanSlice';
 import { saveNow } from '../../services/store/fanThunks';
@@ -65,6 +66,7 @@ export function EntryEditor({ ref, entry, date, onSaved, onClose }) {
   useImperativeHandle(ref, () => ({ requestClose }));
   // A browser's Back can't be refused, so the sheet stays up over the next screen and asks there.
   useKeepMounted(changed);
+  useLeaveWarning(changed);
   const hasLeft = !useIsFocused();
 
   async function save() {
@@ -78,7 +80,9 @@ export function EntryEditor({ ref, entry, date, onSaved, onClose }) {
       else scroller.current?.scrollToEnd();
       return;
     }
-    dispatch(fanActions.entrySaved({ entry: valid, offsets: draft.offsets, now }));
+    dispatch(
+      fanActions.entrySaved({ entry: valid, offsets: draft.offsets, known: original.offsets, now }),
+    );
     await dispatch(saveNow());
     onSaved(valid);
   }

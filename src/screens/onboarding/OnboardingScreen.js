@@ -9,6 +9,7 @@ import { TalentPicker } from '../../components/TalentPicker';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { layout } from '../../components/tokens';
+import { useLeaveWarning } from '../../hooks/useLeaveWarning';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useColourPreview } from '../../hooks/useTheme';
 import { randomSeed } from '../../services/randomSeed';
@@ -32,6 +33,7 @@ export function OnboardingScreen() {
   // Drawn now, so that the egg being named is the one that the fan keeps.
   const [seed] = useState(randomSeed);
   const name = readTypedText(typedName, TEXT_RULES.mascotName);
+  useLeaveWarning(typedName !== '');
 
   useEffect(() => {
     if (step === 1 || Platform.OS !== 'android') return;
@@ -46,6 +48,7 @@ export function OnboardingScreen() {
     return (
       <Screen
         ownScroll
+        view={1}
         title="Who’s your favourite?"
         action={<StepDots step={1} />}
         footer={
@@ -82,6 +85,7 @@ export function OnboardingScreen() {
   return (
     <Screen
       title={naming ? 'Name your egg' : 'Never miss a date'}
+      view={step}
       onBack={() => setStep(step - 1)}
       action={<StepDots step={step} />}
       footer={

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/Screen';
 import { Sheet, SheetPage } from '../../components/Sheet';
@@ -20,7 +19,7 @@ export function LicencesScreen() {
   const close = () => setOpen(null);
   return (
     <Screen ownScroll title="Licences" onBack={useGoBack()}>
-      <FlashList
+      <FlatList
         data={PACKAGES}
         contentContainerStyle={{ paddingBottom: bottom + space.sm }}
         renderItem={({ item }) => (

@@ -36,6 +36,7 @@ const entrySaved = (id, note) =>
       talentIds: [],
     },
     offsets: [0],
+    known: [],
     now: START,
   });
 
@@ -115,4 +116,15 @@ test('megabytes of entries are kept in rows that Android can read', async () => 
   const sizes = Object.values(control.rows('fan')).map((row) => Buffer.byteLength(row));
   expect(Math.max(...sizes)).toBeLessThan(2 ** 20);
   expect((await savedFan()).entries).toEqual(store.getState().fan.entries);
+});
+
+test('saving an entry keeps an alarm that another tab set on it meanwhile', async () => {
+  const [first, second] = await openTabsOfOneFan();
+  const { payload } = first.dispatch(entrySaved('shared'));
+  await first.dispatch(saveNow());
+  await second.dispatch(saveNow());
+  second.dispatch(fanActions.alarmSwitched({ entry: payload.entry, offset: 60, on: true }));
+  first.dispatch(fanActions.entrySaved({ ...payload, known: [0], offsets: [15] }));
+  await first.dispatch(saveNow());
+  expect((await savedFan()).alarms.map((alarm) => alarm.offsetMinutes)).toEqual([15, 60]);
 });

@@ -13,7 +13,8 @@ import { countOpen, createMascot, feed, pat, tick } from '../../utils/mascot/car
 
 /**
  * @typedef {{talent: Talent, name: string, seed: number, installSeed: number, now: number}} Onboarding
- * @typedef {{entry: Entry, offsets: AlarmOffset[], now: number}} SavedEntry
+ * @typedef {{entry: Entry, offsets: AlarmOffset[], known: AlarmOffset[], now: number}} SavedEntry
+ *   `known` are the offsets that the editor began with.
  * @typedef {{entry: Entry, offset: AlarmOffset, on: boolean}} AlarmSwitch
  * @typedef {{entryId: string, offsets: AlarmOffset[]}} SeenAlarms
  *
@@ -101,7 +102,9 @@ const slice = createSlice({
     },
 
     entrySaved(fan, /** @type {PayloadAction<SavedEntry>} */ { payload }) {
-      const { entry, offsets, now } = payload;
+      const { entry, known, now } = payload;
+      const setElsewhere = offsetsOf(fan.alarms, entry.id).filter((each) => !known.includes(each));
+      const offsets = [...new Set([...payload.offsets, ...setElsewhere])];
       const index = fan.entries.findIndex(({ id }) => id === entry.id);
       const stayed = index >= 0 && !hasMoved(fan.entries[index], entry);
       const untouched = stayed ? fan.alarms.filter((alarm) => alarm.entryId === entry.id) : [];

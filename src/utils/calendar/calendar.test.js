@@ -156,9 +156,11 @@ describe('a watched entry', () => {
     expect(followEntry(list, 'e', respelled, NOW)).toEqual({ ...list, watched: [respelled] });
   });
 
-  test('goes without a notice once its day is over', () => {
+  test('goes without a notice only once its day is over and its alarms were seen', () => {
     const later = Date.parse('2027-04-01T00:00Z');
-    expect(followEntry(list, 'e', null, later)).toEqual({ watched: [], alarms: [], notices: [] });
+    const seen = { ...list, alarms: [{ ...list.alarms[0], seen: true }] };
+    expect(followEntry(list, 'e', null, later).notices).toHaveLength(1);
+    expect(followEntry(seen, 'e', null, later)).toEqual({ watched: [], alarms: [], notices: [] });
   });
 
   test('rings again when it is postponed after its alarm was seen', () => {

@@ -47,8 +47,11 @@ export function followEntry(list, entryId, latest, now) {
     ...list.alarms.filter((alarm) => alarm.entryId !== entryId),
     ...(latest ? alarmsFor(latest, offsets, now) : []),
   ];
-  // Editors tidy away events that are over, which is news to nobody.
-  if (!latest && localSlot(known).date < localDate(now)) return { ...list, watched, alarms };
+  // Editors tidy away events that are over, which is no news to a fan who saw its alarms.
+  const isOver =
+    localSlot(known).date < localDate(now) &&
+    list.alarms.every((alarm) => alarm.entryId !== entryId || alarm.seen);
+  if (!latest && isOver) return { ...list, watched, alarms };
 
   const notice = {
     id: `${entryId}@${now}#${list.notices.length}`,
