@@ -6,33 +6,36 @@ import { Carousel } from 'react-native-reanimated-carousel';
 import { layout, space } from '../../components/tokens';
 import { EntrySummary } from './EntrySummary';
 
+/** @import {CarouselPanGesture} from 'react-native-reanimated-carousel' */
 /** @import {Entry} from '../../utils/calendar/entry' */
 
 /**
  * Swipes between one day's entries. It takes the height of the one in view.
  *
- * @param {{entries: Entry[], index: number, size: {width: number, height: number}, onIndex: (index: number) => void}} props
- *   `size` is that of the entry first in view.
+ * @param {{
+ *   entries: Entry[],
+ *   index: number,
+ *   size: {width: number, height: number},
+ *   onIndex: (index: number) => void,
+ * }} props `size` is that of the entry first in view.
  */
 export function EntryCarousel({ entries, index, size, onIndex }) {
-  const carousel = useRef(
-    /** @type {import('react-native-reanimated-carousel').CarouselRef | null} */ (null),
-  );
+  const width = size.width + 2 * space.lg;
+  const last = entries.length - 1;
   const [firstIndex] = useState(index);
   const [heights, setHeights] = useState(/** @type {Record<string, number>} */ ({}));
+  const offset = useSharedValue(-index * width);
   const inView = useRef(index);
 
   useEffect(() => {
     if (index === inView.current) return;
     inView.current = index;
-    carousel.current?.scrollTo({ index, animated: false });
-  }, [index]);
+    // The carousel's `scrollTo` loses its place if a swipe is still coming to rest.
+    offset.set(-index * width);
+  }, [index, offset, width]);
 
-  const width = size.width + 2 * space.lg;
-  const offset = useSharedValue(-index * width);
-  const last = entries.length - 1;
   const configureGesture = useCallback(
-    (/** @type {import('react-native-reanimated-carousel').CarouselPanGesture} */ gesture) => {
+    (/** @type {CarouselPanGesture} */ gesture) => {
       // Up and down belong to the sheet's own scrolling.
       gesture.activeOffsetX([-10, 10]).config.touchAction = 'pan-y';
       // Left to itself the carousel turns only for a flick, and springs back from a slow drag.
@@ -45,8 +48,7 @@ export function EntryCarousel({ entries, index, size, onIndex }) {
     [width, offset, last],
   );
 
-  // Halfway, not at rest, so that the alarms below always belong to the entry that is in view.
-  /** @param {number} progress */
+  /** @param {number} progress Followed from halfway, so the alarms below match what is in view. */
   function follow(progress) {
     const nearest = Math.round(progress);
     if (nearest === inView.current) return;
@@ -54,10 +56,12 @@ export function EntryCarousel({ entries, index, size, onIndex }) {
     onIndex(nearest);
   }
 
+  /** @type {(id: string, height: number) => void} */
+  const noteHeight = (id, height) => setHeights((known) => ({ ...known, [id]: height }));
+
   return (
     <GestureHandlerRootView style={styles.edgeToEdge}>
       <Carousel
-        ref={carousel}
         data={entries}
         defaultIndex={firstIndex}
         scrollOffsetValue={offset}
@@ -65,18 +69,11 @@ export function EntryCarousel({ entries, index, size, onIndex }) {
         renderWindowSize={3}
         onConfigurePanGesture={configureGesture}
         onProgressChange={follow}
-        style={{
-          width,
-          height: heights[entries[index].id] ?? size.height,
-        }}
+        style={{ width, height: heights[entries[index].id] ?? size.height }}
         renderItem={({ item }) => (
           <View
             style={[layout.gutter, styles.page]}
-            onLayout={({
-              nativeEvent: {
-                layout: { height },
-              },
-            }) => setHeights((known) => ({ ...known, [item.id]: height }))}
+            onLayout={(event) => noteHeight(item.id, event.nativeEvent.layout.height)}
           >
             <EntrySummary entry={item} />
           </View>
