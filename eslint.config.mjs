@@ -71,6 +71,8 @@ export default [
     ignores: ['**/*.test.js'],
     plugins: { boundaries },
     settings: {
+      // The boundaries plugin loads eslint-import-resolver-node from the project's own packages.
+      'import/resolver': 'node',
       'boundaries/elements': [
         { type: 'feature', pattern: 'src/screens/*' },
         ...LAYERS.map((layer) => ({ type: layer, pattern: `src/${layer}` })),

@@ -10,8 +10,8 @@ const NO_SCREENS = '\0no-native-screens';
 export const quickStart = () => ({
   name: 'quick-start',
   enforce: 'pre',
-  // The tab navigator `require`s react-native-screens, which does nothing in a browser but keeps
-  // all of react-native-web from being tree-shaken.
+  // The tab navigator `require`s react-native-screens, which does nothing in a browser, and that
+  // makes the bundler wrap every module of react-native-web in a lazy initialiser.
   resolveId: { filter: { id: /^react-native-screens$/ }, handler: () => NO_SCREENS },
   load: (id) => (id === NO_SCREENS ? 'export {};' : null),
   generateBundle: {

@@ -42,4 +42,5 @@ export async function alarmTheDeadline(page) {
   await press(page, /^Ticket deadline 22:00/);
   await toggleAlarm(page, '1 hour');
   await press(page, 'Close');
+  await button(page, /Alarm set$/).hover();
 }
