@@ -28,7 +28,8 @@ test('a drag and the buttons both move between a day’s entries', async (t) => 
   await sheet.getByText('Third').waitFor({ state: 'attached' });
   await eventually(inView, 'Second');
 
-  await sheet.getByText('Second').hover();
+  // Waits out the tap shield. Hovering over the title would also scroll the carousel's clipped box.
+  await button(sheet, 'Close').hover();
   const { y } = await sheet.getByText('Second').boundingBox();
   await page.mouse.move(350, y + 5);
   await page.mouse.down();

@@ -30,7 +30,7 @@ export function EntryCarousel({ entries, index, size, onIndex }) {
   useEffect(() => {
     if (index === inView.current) return;
     inView.current = index;
-    // The carousel's `scrollTo` loses its place if a swipe is still coming to rest.
+    // Setting the offset also stops a swipe that is still coming to rest.
     offset.set(-index * width);
   }, [index, offset, width]);
 
