@@ -25,6 +25,19 @@ async function serve(t, content) {
   return { server, url, folder, publish, publishText, stop };
 }
 
+/** Chromium forgets a notification if the list is read while it is being shown, as polling does. */
+function takeTurnsWithNotifications() {
+  let turn = Promise.resolve();
+  const prototype = window.ServiceWorkerRegistration?.prototype ?? {};
+  for (const name of ['showNotification', 'getNotifications']) {
+    const real = prototype[name];
+    prototype[name] = function (...given) {
+      const call = () => real.apply(this, given);
+      return (turn = turn.then(call, call));
+    };
+  }
+}
+
 /** A new fan's browser, not yet at any address. An uncaught error in it fails the test. */
 export async function setUp(t, { content, now = START, ...options } = {}) {
   const site = await serve(t, content);
@@ -42,6 +55,7 @@ export async function setUp(t, { content, now = START, ...options } = {}) {
     await context.close();
     assert.deepEqual(errors, []);
   });
+  await context.addInitScript(takeTurnsWithNotifications);
   if (now) await context.clock.install({ time: now });
   return { ...site, context, page: await context.newPage() };
 }
