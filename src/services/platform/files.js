@@ -8,6 +8,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { createQueue } from '../../utils/queue';
 
 // Android's backup rules name this folder.
 const FOLDER = `${DocumentDirectoryPath}/content`;
@@ -24,20 +25,8 @@ async function removeIfPresent(path) {
   if (await exists(path)) await unlink(path);
 }
 
-/** @type {Promise<unknown>} */
-let lastTurn = Promise.resolve();
-
-/**
- * A write takes several steps, and nothing may come between them.
- *
- * @template T
- * @param {() => Promise<T>} work
- */
-function inTurn(work) {
-  const turn = lastTurn.then(work, work);
-  lastTurn = turn;
-  return turn;
-}
+/** A write takes several steps, and nothing may come between them. */
+const inTurn = createQueue();
 
 /** @type {import('./types').Files} */
 export const files = {

@@ -1,4 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { createQueue } from '../../utils/queue';
 import { deviceChanged } from '../store/deviceSlice';
 import { NO_FAN, fanReducer, fanReplaced, isFanAction } from '../store/fanSlice';
 import { HEAD_ROW, fromRows, toRows } from './rows';
@@ -26,15 +27,10 @@ export function createSaver({ storage, tabs }) {
   let stored = {};
   /** @type {UnknownAction[]} */
   const unsaved = [];
-  /** @type {Promise<unknown>} */
-  let queue = Promise.resolve();
+  const enqueue = createQueue();
 
   /** @type {<T>(work: () => Promise<T>) => Promise<T>} */
-  const inTurn = (work) => {
-    const result = queue.then(() => tabs.exclusively('fan', work));
-    queue = result.catch(() => {});
-    return result;
-  };
+  const inTurn = (work) => enqueue(() => tabs.exclusively('fan', work));
 
   async function read() {
     const keys = await storage.getAllKeys();
