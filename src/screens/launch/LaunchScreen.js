@@ -10,7 +10,6 @@ import { Text } from '../../components/Text';
 import { layout, space } from '../../components/tokens';
 import { useContentFailure } from '../../hooks/useContent';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useTheme } from '../../hooks/useTheme';
 import { refreshContent } from '../../services/content/parts';
 
 const DISC = 190;
@@ -18,7 +17,6 @@ const DISC = 190;
 /** The first download, which is the only one that the fan waits for. */
 export function LaunchScreen() {
   const dispatch = useAppDispatch();
-  const { spotlight } = useTheme();
   const failure = useContentFailure();
   const progress = useAppSelector((state) => state.content.progress ?? 0);
   return (
@@ -26,7 +24,7 @@ export function LaunchScreen() {
       <View style={styles.middle}>
         <View style={[layout.centre, styles.emblem]}>
           <PenlightCrowd />
-          <IconDisc icon={Sparkles} colour={spotlight} size={DISC} />
+          <IconDisc icon={Sparkles} size={DISC} />
         </View>
         <Text variant="display" tone="onFill" level={1} centred>
           Idol Fan
