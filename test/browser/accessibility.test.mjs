@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import axe from 'axe-core';
 import { DEADLINE, SINGLE } from '../support/sampleManifest.mjs';
 import { addEntry, button, home, press, see, toggleAlarm } from './fan.mjs';
-import { jumpTo, setUp } from './harness.mjs';
+import { headRow, jumpTo, setUp } from './harness.mjs';
 
 /** axe's findings, targets under 44 points, and anything wider than the window. */
 async function audit(page, name) {
@@ -102,5 +102,12 @@ for (const [talent, colorScheme, width] of [
     }
     await see(page, 'hatched!');
     await audit(page, 'Growing');
+
+    // From a page that runs no app, so that no save can replace the damage.
+    await page.goto('/content/manifest.json');
+    await headRow(page, '{');
+    await page.goto('/');
+    await see(page, 'can’t be opened');
+    await audit(page, 'Unreadable data');
   });
 }

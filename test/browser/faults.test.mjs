@@ -3,19 +3,7 @@ import { rm } from 'node:fs/promises';
 import { test } from 'node:test';
 import { sampleManifest } from '../support/sampleManifest.mjs';
 import { addEntry, button, home, onboard, press, see } from './fan.mjs';
-import { eventually, openApp, setUp } from './harness.mjs';
-
-/** Reads the head row of the fan's data, after replacing it if a text is given. */
-const headRow = (page, text) =>
-  page.evaluate(async (replacement) => {
-    const result = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await result(indexedDB.open('fan'));
-    const [name] = database.objectStoreNames;
-    const rows = database.transaction(name, 'readwrite').objectStore(name);
-    if (replacement) await result(rows.put(replacement, 'head'));
-    return result(rows.get('head'));
-  }, text);
+import { eventually, headRow, openApp, setUp } from './harness.mjs';
 
 test('with no cache and a 403, Launch asks to connect, and Retry goes on', async (t) => {
   const { page, folder, publish } = await setUp(t);

@@ -95,3 +95,15 @@ export const notifications = (page) =>
 /** Jumps the clock as a sleeping computer would. */
 export const jumpTo = async (page, time) =>
   page.clock.fastForward(Math.round(Date.parse(time) - (await page.evaluate(() => Date.now()))));
+
+/** Reads the head row of the fan's data, after replacing it if a text is given. */
+export const headRow = (page, text) =>
+  page.evaluate(async (replacement) => {
+    const result = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('fan'));
+    const [name] = database.objectStoreNames;
+    const rows = database.transaction(name, 'readwrite').objectStore(name);
+    if (replacement) await result(rows.put(replacement, 'head'));
+    return result(rows.get('head'));
+  }, text);
