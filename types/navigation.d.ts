@@ -4,6 +4,13 @@ declare namespace ReactNavigation {
     Home: undefined;
     Mascot: undefined;
     Calendar: undefined;
+    Fortune: undefined;
+    Stories: undefined;
+    Story: { id: string };
+    Puzzle: undefined;
+    Music: undefined;
+    Song: { id: string };
+    EditMenu: undefined;
     Favourite: undefined;
     Settings: undefined;
     Licences: undefined;

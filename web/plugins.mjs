@@ -13,7 +13,7 @@ const worklets = {
   config: () => ({ resolve: { alias: { 'react-native-reanimated-carousel': CAROUSEL_SOURCE } } }),
   transform: {
     filter: {
-      id: /node_modules\/react-native-(reanimated|worklets|gesture-handler)[^?]*\.(js|tsx?)$/,
+      id: /node_modules\/react-native-(reanimated|worklets|gesture-handler|sortables)[^?]*\.(js|tsx?)$/,
       code: /worklet|useAnimated|useDerivedValue|Gesture\./,
     },
     handler: (code, id) =>

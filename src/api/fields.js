@@ -19,7 +19,7 @@ export const text = v.pipe(
  * A field that may be missing, `null` or `""`.
  *
  * @template T
- * @param {v.GenericSchema<string | number, T>} schema
+ * @param {v.GenericSchema<any, T>} schema
  */
 export const optional = (schema) =>
   v.optional(
@@ -34,7 +34,7 @@ export const optional = (schema) =>
  * A field too minor to lose its record over: unreadable counts as missing.
  *
  * @template T
- * @param {v.GenericSchema<string | number, T>} schema
+ * @param {v.GenericSchema<any, T>} schema
  */
 export const minor = (schema) => v.fallback(optional(schema), undefined);
 
@@ -60,6 +60,12 @@ export const wholeNumber = v.pipe(
   spelled(/^(-?\d+)$/, ([digits]) => Number(digits)),
   v.safeInteger(),
 );
+
+export const flag = v.union([
+  v.boolean(),
+  spelled(/^(?:true|yes|y|1)$/, () => true),
+  spelled(/^(?:false|no|n|0)$/, () => false),
+]);
 
 const MONTH_NAME_FORMATS = ['D MMM YYYY', 'D MMMM YYYY', 'MMM D YYYY', 'MMMM D YYYY'];
 

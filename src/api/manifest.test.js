@@ -5,7 +5,7 @@ import { ContentError } from './ContentError';
 import { parseManifest } from './manifest';
 import { readCatalogue } from './records';
 
-const NOTHING = { talents: [], units: [], entries: [] };
+const NOTHING = { talents: [], units: [], entries: [], stories: [], songs: [] };
 
 const read = (changes, previous = NOTHING) =>
   readCatalogue(parseManifest(JSON.stringify(sampleManifest(changes))), previous);

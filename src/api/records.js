@@ -2,12 +2,19 @@ import * as v from 'valibot';
 import { entryId } from '../utils/calendar/entry';
 import { colourFromId } from '../utils/colour';
 import * as field from './fields';
+import { songSchema } from './songRecord';
+import { storySchema } from './storyRecord';
 
 /** @import {Entry, Kind} from '../utils/calendar/entry' */
 /** @import {Roster, Talent} from '../utils/roster' */
+/** @import {Song} from '../utils/music/song' */
+/** @import {ListedStory, Story} from '../utils/stories/story' */
 /** @import {Manifest} from './manifest' */
 
-/** @typedef {Roster & {entries: Entry[]}} Catalogue */
+/**
+ * @typedef {Roster & {entries: Entry[], songs: Song[], stories: (Story | ListedStory)[]}} Catalogue
+ *   A story that comes from the cache is only listed.
+ */
 
 /** @type {Record<Kind, string>} For entries published without a colour. */
 const KIND_COLOURS = {
@@ -124,6 +131,8 @@ export function readCatalogue(manifest, previous) {
   return {
     talents: readList(manifest.talents, previous.talents, readTalent),
     units: readList(manifest.units, previous.units, (record) => read(unitSchema, record)),
+    stories: readList(manifest.stories, previous.stories, (record) => read(storySchema, record)),
+    songs: readList(manifest.songs, previous.songs, (record) => read(songSchema, record)),
     entries: readList(
       manifest.officialEntries,
       previous.entries,

@@ -34,6 +34,19 @@ export function Sheet({ label, onClose, tall, children }) {
   );
 }
 
+/** @param {{title: string, onClose: () => void, actions?: React.ReactNode}} props */
+export function SheetHeader({ title, onClose, actions }) {
+  return (
+    <View style={styles.header}>
+      <Text variant="heading" level={2} aria-live="polite" style={layout.rest}>
+        {title}
+      </Text>
+      {actions}
+      <Button label="Close" icon={X} iconOnly look="soft" onPress={onClose} />
+    </View>
+  );
+}
+
 /**
  * @param {{
  *   title: string,
@@ -48,13 +61,7 @@ export function SheetPage({ title, onClose, scroller, actions, footer, children 
   const { hairline } = useTheme();
   return (
     <>
-      <View style={styles.header}>
-        <Text variant="heading" level={2} aria-live="polite" style={layout.rest}>
-          {title}
-        </Text>
-        {actions}
-        <Button label="Close" icon={X} iconOnly look="soft" onPress={onClose} />
-      </View>
+      <SheetHeader {...{ title, onClose, actions }} />
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"

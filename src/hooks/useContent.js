@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { ROSTER } from '../services/content/cache';
+import { ROSTER } from '../services/content/partNames';
 import { loadPart } from '../services/content/parts';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -14,7 +14,7 @@ const NO_ENTRIES = [];
  *
  * @param {string | null} name
  */
-function usePart(name) {
+export function usePart(name) {
   const dispatch = useAppDispatch();
   const revision = useAppSelector(({ content }) => content.head?.revision);
   useEffect(() => {

@@ -5,39 +5,16 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
 import { Later } from '../components/Later';
 import { useAppSelector } from '../hooks/useStore';
 import { Interruptions } from './Interruptions';
+import { LINKING } from './linking';
 import { ONBOARDING, ROUTES } from './routes';
 import { Scene } from './Scene';
 
 const Tabs = createBottomTabNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
-
-const LINKING = {
-  enabled: Platform.OS === 'web',
-  prefixes: [],
-  config: {
-    screens: Object.fromEntries([ONBOARDING, ...ROUTES].map(({ name, path }) => [name, path])),
-  },
-  /**
-   * Fixed keys keep a screen, and text typed in it, through a Back to before the last reload.
-   *
-   * @param {string} address
-   */
-  getStateFromPath(address) {
-    const path = address.replace(/^\/|\/?([?#].*)?$/g, '');
-    return {
-      index: Math.max(
-        0,
-        ROUTES.findIndex((route) => route.path === path),
-      ),
-      routes: ROUTES.map(({ name }) => ({ name, key: name })),
-    };
-  },
-};
 
 const DOCUMENT_TITLE = {
   /** @type {(options: unknown, route?: {name: string}) => string} */
@@ -75,7 +52,7 @@ export function Navigator() {
       >
         {(hasFan ? ROUTES : [ONBOARDING]).map(({ name, screen }) => (
           <Tabs.Screen key={name} name={name}>
-            {() => <Scene screen={screen} />}
+            {() => <Scene name={name} screen={screen} />}
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>

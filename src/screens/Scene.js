@@ -1,16 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { layout } from '../components/tokens';
 import { useGoBack } from '../hooks/useGoBack';
 import { KeepMountedContext } from '../hooks/useKeepMounted';
 import { useLazy } from '../hooks/useLazy';
 import { useTheme } from '../hooks/useTheme';
+import { ROUTES } from './routes';
 
-/** @typedef {Pick<import('./routes').Route, 'screen'>} Props */
+/** @import {Route} from './routes' */
 
-/** @param {Props} props */
+/** @param {Pick<Route, 'screen'>} props */
 function LoadedScreen({ screen }) {
   const { onFill } = useTheme();
   const Screen = useLazy(screen);
@@ -22,15 +23,18 @@ function LoadedScreen({ screen }) {
  * Tabs stay mounted once visited. This unmounts what is in one when the fan leaves, which stops
  * its 3D, drops its unsaved choices and spares it every later recolouring.
  *
- * @param {Props} props
+ * @param {Pick<Route, 'name' | 'screen'>} props
  */
-export function Scene({ screen }) {
+export function Scene({ name, screen }) {
   const focused = useIsFocused();
+  const itemIsOpen = useNavigationState(({ routes, index }) =>
+    ROUTES.some((route) => route.list === name && route.name === routes[index].name),
+  );
   const goBack = useGoBack();
   const [keepMounted, setKeepMounted] = useState(false);
-  if (!focused && !keepMounted) return null;
+  if (!focused && !keepMounted && !itemIsOpen) return null;
   return (
-    <View style={focused ? layout.fill : styles.hidden}>
+    <View style={[layout.fill, !focused && styles.hidden]}>
       <KeepMountedContext value={setKeepMounted}>
         <ErrorBoundary onBack={goBack}>
           <LoadedScreen screen={screen} />
@@ -40,4 +44,7 @@ export function Scene({ screen }) {
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  // Taking a list out of the layout would lose its place. A phone hides the tab by itself.
+  hidden: /** @type {object} */ (Platform.select({ web: { visibility: 'hidden' }, default: {} })),
+});

@@ -5,6 +5,8 @@ import { HomeScreen } from './home/HomeScreen';
  * @typedef {object} Route
  * @property {keyof ReactNavigation.RootParamList} name
  * @property {string} path Its address in a browser.
+ * @property {keyof ReactNavigation.RootParamList} [list] The list that it shows one item of. That
+ *   list keeps its place meanwhile. The address doesn't say which item, so a reload opens the list.
  * @property {import('../hooks/useLazy').Lazy<React.ComponentType>} screen
  */
 
@@ -27,6 +29,43 @@ export const ROUTES = [
     name: 'Mascot',
     path: 'mascot',
     screen: lazy(async () => (await import('./mascot/MascotScreen')).MascotScreen),
+  },
+  {
+    name: 'Fortune',
+    path: 'fortune',
+    screen: lazy(async () => (await import('./fortune/FortuneScreen')).FortuneScreen),
+  },
+  {
+    name: 'Stories',
+    path: 'stories',
+    screen: lazy(async () => (await import('./stories/StoriesScreen')).StoriesScreen),
+  },
+  {
+    name: 'Story',
+    path: 'stories/read',
+    list: 'Stories',
+    screen: lazy(async () => (await import('./stories/StoryScreen')).StoryScreen),
+  },
+  {
+    name: 'Puzzle',
+    path: 'puzzle',
+    screen: lazy(async () => (await import('./puzzle/PuzzleScreen')).PuzzleScreen),
+  },
+  {
+    name: 'Music',
+    path: 'music',
+    screen: lazy(async () => (await import('./music/MusicScreen')).MusicScreen),
+  },
+  {
+    name: 'Song',
+    path: 'music/song',
+    list: 'Music',
+    screen: lazy(async () => (await import('./music/SongScreen')).SongScreen),
+  },
+  {
+    name: 'EditMenu',
+    path: 'menu',
+    screen: lazy(async () => (await import('./menu/EditMenuScreen')).EditMenuScreen),
   },
   {
     name: 'Favourite',

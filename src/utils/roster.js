@@ -18,6 +18,12 @@
 /** @type {Unit} */
 const OTHER = { id: '', name: 'Other' };
 
+/** @type {(first: Unit, second: Unit) => number} Units with no order come last. */
+export const byOrder = (
+  { order: first = Number.MAX_VALUE },
+  { order: second = Number.MAX_VALUE },
+) => first - second;
+
 /**
  * Units in the editors' order, without empty ones, then everyone whose unit is missing.
  *
@@ -30,11 +36,9 @@ export function groupByUnit({ talents, units }) {
   /** @type {UnitGroup} */
   const other = { unit: OTHER, talents: [] };
   for (const talent of talents) (groups.get(talent.unitId) ?? other).talents.push(talent);
-  /** @param {UnitGroup} group */
-  const rank = ({ unit }) => unit.order ?? Number.MAX_SAFE_INTEGER;
   return [...groups.values(), other]
     .filter((group) => group.talents.length > 0)
-    .sort((first, second) => rank(first) - rank(second));
+    .sort((first, second) => byOrder(first.unit, second.unit));
 }
 
 /** @param {string} text */
@@ -45,6 +49,12 @@ const fold = (text) =>
     .replace(/[\s\u0300-\u036f]/g, '')
     .normalize('NFC')
     .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60));
+
+/** @type {<T extends {name: string}>(named: T[], query: string) => T[]} */
+export function searchNames(named, query) {
+  const wanted = fold(query);
+  return wanted ? named.filter(({ name }) => fold(name).includes(wanted)) : named;
+}
 
 /**
  * Keeps whoever has the query in their own, their unit's or their series' name.

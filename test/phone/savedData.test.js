@@ -98,7 +98,7 @@ describe('data that can’t be read', () => {
     ],
     [
       'a later format',
-      ({ head }) => ({ head: head.replace('"version":1', '"version":99') }),
+      ({ head }) => ({ head: head.replace(/"version":\d+/, '"version":99') }),
       /newer version/,
     ],
   ])('%s is left untouched, with its alarms', async (_case, spoil, message) => {

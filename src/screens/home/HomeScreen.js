@@ -68,6 +68,11 @@ export function HomeScreen() {
           icon={CalendarDays}
           onPress={() => navigate('Calendar')}
         />
+        {
+          /** @type {const} */ (['Fortune', 'Stories', 'Puzzle', 'Music']).map((name) => (
+            <Tile key={name} name={name} detail="" icon={Heart} onPress={() => navigate(name)} />
+          ))
+        }
         <Tile
           name="Favourite"
           detail="Change colour"

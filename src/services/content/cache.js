@@ -1,17 +1,14 @@
-// Content on disk, in parts: the roster and one file for each month. A small head names the
-// current revision's parts and is written last, so a sync applies whole or not at all.
+// Content on disk, in the parts that screens load. A small head names the current revision's
+// parts and is written last, so a sync applies whole or not at all.
 import { nanoid } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { possibleMonths } from '../../utils/calendar/entry';
 
-/** @import {Catalogue} from '../../api/records' */
 /** @import {Entry} from '../../utils/calendar/entry' */
 
-export const ROSTER = 'roster';
 const HEAD_FILE = 'head.json';
 
 /** Raise it when parts change shape. A cache in another format is fetched again. */
-const FORMAT = 1;
+const FORMAT = 2;
 
 const headSchema = v.object({
   format: v.literal(FORMAT),
@@ -28,16 +25,6 @@ const headSchema = v.object({
 
 /** @type {(revision: string, part: string) => string} */
 const fileOf = (revision, part) => `part-${revision}-${part}.json`;
-
-/** @param {Entry[]} entries */
-function splitByMonth(entries) {
-  /** @type {Record<string, Entry[]>} */
-  const months = {};
-  for (const entry of entries) {
-    for (const month of possibleMonths(entry)) (months[month] ??= []).push(entry);
-  }
-  return months;
-}
 
 /** @param {import('../platform/types').Platform} platform */
 export function createContentCache({ files, contentSource: { manifestUrl } }) {
@@ -75,24 +62,17 @@ export function createContentCache({ files, contentSource: { manifestUrl } }) {
     },
 
     /**
-     * @param {Catalogue} catalogue
-     * @param {Pick<Head, 'contentVersion' | 'etag' | 'lastSyncAt'>} details
+     * @param {Record<string, unknown>} parts
+     * @param {Pick<Head, 'contentVersion' | 'etag' | 'lastSyncAt' | 'months'>} details
      */
-    async replace({ entries, ...roster }, details) {
+    async replace(parts, details) {
       const revision = nanoid(10);
-      const months = splitByMonth(entries);
       await Promise.all(
-        Object.entries({ ...months, [ROSTER]: roster }).map(([part, value]) =>
+        Object.entries(parts).map(([part, value]) =>
           files.write(fileOf(revision, part), JSON.stringify(value)),
         ),
       );
-      await writeHead({
-        ...details,
-        format: FORMAT,
-        manifestUrl,
-        revision,
-        months: Object.keys(months).sort(),
-      });
+      await writeHead({ ...details, format: FORMAT, manifestUrl, revision });
       // Whatever is left behind goes with the next revision.
       await removeAllBut(revision).catch(() => {});
     },

@@ -1,7 +1,7 @@
 import { possibleMonths } from '../../utils/calendar/entry';
 import { contentActions } from '../store/contentSlice';
 import { fanActions } from '../store/fanSlice';
-import { ROSTER } from './cache';
+import { ROSTER } from './partNames';
 
 /** @import {Entry} from '../../utils/calendar/entry' */
 /** @import {Roster} from '../../utils/roster' */

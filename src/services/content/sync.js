@@ -2,38 +2,18 @@ import { ContentError } from '../../api/ContentError';
 import { fetchManifest } from '../../api/fetchManifest';
 import { parseManifest } from '../../api/manifest';
 import { readCatalogue } from '../../api/records';
+import { localDate } from '../../utils/dates';
+import { listArrivals } from '../../utils/stories/arrivals';
 import { contentActions } from '../store/contentSlice';
-import { ROSTER } from './cache';
 import { followContent } from './follow';
+import { readLastGood, withKeptPages } from './lastGood';
 import { rereadHead } from './parts';
+import { splitCatalogue } from './split';
 
-/** @import {Catalogue} from '../../api/records' */
-/** @import {FanData} from '../saving/schema' */
 /** @import {Thunk} from '../store/createStore' */
-/** @import {ContentCache, Head} from './cache' */
 
 /** The share of the progress bar that the download fills. Storing it takes the rest. */
 const DOWNLOAD_SHARE = 0.9;
-
-/**
- * The last good copy of each record. The fan's own copies stand in where the cache is gone.
- *
- * @type {(cache: ContentCache, head: Head | null, fan: FanData) => Promise<Catalogue>}
- */
-async function lastGoodCatalogue(cache, head, { profile, watched }) {
-  const roster = head && (await cache.readPart(head, ROSTER).catch(() => null));
-  const entries = head && (await cache.readEntries(head, head.months).catch(() => null));
-  const favourite = profile && {
-    id: profile.favoriteTalentId,
-    name: profile.favoriteName,
-    colorHex: profile.themeColorHex,
-  };
-  return {
-    talents: roster?.talents ?? (favourite && !profile.favoriteRemoved ? [favourite] : []),
-    units: roster?.units ?? [],
-    entries: entries ?? watched,
-  };
-}
 
 /** @type {(reply: {body: string, etag: string | null}) => Thunk} */
 const applyManifest =
@@ -45,9 +25,16 @@ const applyManifest =
     if (head && !getState().content.damaged && contentVersion <= head.contentVersion) {
       return cache.writeHead({ ...head, etag });
     }
-    const previous = await lastGoodCatalogue(cache, head, getState().fan);
+    const { catalogue: previous, arrivals } = await readLastGood(cache, head, getState().fan);
     const catalogue = readCatalogue(manifest, previous);
-    await cache.replace(catalogue, { contentVersion, etag, lastSyncAt: Date.now() });
+    const stories = await withKeptPages(cache, head, catalogue.stories);
+    const lastSyncAt = Date.now();
+    const before = arrivals && { stories: previous.stories, arrivals };
+    const { parts, months } = splitCatalogue(
+      { ...catalogue, stories },
+      listArrivals(stories, before, localDate(lastSyncAt)),
+    );
+    await cache.replace(parts, { contentVersion, etag, lastSyncAt, months });
   };
 
 /** @type {() => Thunk} */

@@ -2,6 +2,7 @@
 // back a row above about 2 MB.
 import * as v from 'valibot';
 import { NO_FAN } from '../store/fanSlice';
+import { FORMAT_VERSION, migrate } from './migrations';
 import { fanSchema } from './schema';
 
 /** @import {FanData} from './schema' */
@@ -9,11 +10,10 @@ import { fanSchema } from './schema';
 /** @typedef {Record<string, string | null>} Rows */
 
 export const HEAD_ROW = 'head';
-const FORMAT_VERSION = 1;
 const PAGE_SIZE = 50;
 
 const headSchema = v.object({
-  version: v.literal(FORMAT_VERSION),
+  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
   pages: v.record(v.string(), v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(100_000))),
   fields: v.record(v.string(), v.unknown()),
 });
@@ -57,10 +57,10 @@ export function fromRows(rows) {
   const parseRow = (name) => JSON.parse(rows[name] ?? '');
   const head = parseRow(HEAD_ROW);
   if (head?.version > FORMAT_VERSION) throw new NewerDataError();
-  const { pages, fields } = v.parse(headSchema, head);
+  const { version, pages, fields } = v.parse(headSchema, head);
   const lists = Object.entries(pages).map(([name, length]) => [
     name,
     Array.from({ length }, (_, page) => parseRow(`${name}.${page}`)).flat(),
   ]);
-  return v.parse(fanSchema, { ...fields, ...Object.fromEntries(lists) });
+  return v.parse(fanSchema, migrate({ ...fields, ...Object.fromEntries(lists) }, version));
 }

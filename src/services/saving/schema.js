@@ -1,14 +1,11 @@
 import * as v from 'valibot';
 import { ALARM_OFFSETS } from '../../utils/calendar/alarms';
 import { KINDS } from '../../utils/calendar/entry';
-import { isRealDate } from '../../utils/dates';
 import { STAGES, TRAITS } from '../../utils/mascot/growth';
+import { puzzleFields } from './puzzleSchema';
+import { colour, count, date, instant } from './values';
 
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const stat = v.pipe(count, v.maxValue(100));
-const instant = v.number();
-const colour = v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/i));
-const date = v.pipe(v.string(), v.check(isRealDate));
 
 const timing = v.object({
   date,
@@ -69,6 +66,23 @@ export const fanSchema = v.object({
   ),
   // The revision of the cache that the favourite and the watched entries were last compared with.
   checkedContent: v.nullable(v.string()),
+  // In the order of Home's tiles. Empty until the fan first saves it.
+  menu: v.array(
+    v.object({ featureKey: v.string(), visible: v.boolean(), iconStyleId: v.string() }),
+  ),
+  storyReads: v.array(v.object({ storyId: v.string(), readAt: instant })),
+  fortunes: v.array(
+    v.object({
+      date,
+      rank: v.picklist([1, 2, 3, 4, 5]),
+      luckyColorHex: colour,
+      luckyColorName: v.string(),
+      luckyItem: v.string(),
+      message: v.string(),
+    }),
+  ),
+  favoriteSongs: v.array(v.object({ songId: v.string(), addedAt: instant })),
+  ...puzzleFields,
 });
 
 /** @typedef {v.InferOutput<typeof fanSchema>} Fan Someone who has finished onboarding. */

@@ -4,6 +4,10 @@ import { createAction, createSlice } from '@reduxjs/toolkit';
 import { alarmsFor, offsetsOf } from '../../utils/calendar/alarms';
 import { followEntry, hasMoved } from '../../utils/calendar/changes';
 import { countOpen, createMascot, feed, pat, tick } from '../../utils/mascot/care';
+import { fortuneCases } from './cases/fortune';
+import { puzzleCases } from './cases/puzzle';
+import { songCases } from './cases/songs';
+import { storyCases } from './cases/stories';
 
 /** @import {PayloadAction, UnknownAction} from '@reduxjs/toolkit' */
 /** @import {AlarmOffset} from '../../utils/calendar/alarms' */
@@ -34,6 +38,13 @@ export const NO_FAN = {
   alarms: [],
   notices: [],
   checkedContent: null,
+  menu: [],
+  storyReads: [],
+  fortunes: [],
+  favoriteSongs: [],
+  puzzleGame: null,
+  puzzleScores: [],
+  puzzleXp: null,
 };
 
 /** @param {Talent} talent */
@@ -66,6 +77,11 @@ const slice = createSlice({
   // `fanReducer` below lets actions through only once there is a fan.
   initialState: /** @type {Fan} */ (/** @type {unknown} */ (NO_FAN)),
   reducers: {
+    ...fortuneCases,
+    ...puzzleCases,
+    ...songCases,
+    ...storyCases,
+
     onboarded(fan, /** @type {PayloadAction<Onboarding>} */ { payload }) {
       const { talent, name, seed, installSeed, now } = payload;
       fan.profile = {
@@ -86,6 +102,9 @@ const slice = createSlice({
     },
     favouriteFilterSwitched(fan, /** @type {PayloadAction<boolean>} */ { payload }) {
       fan.profile.onlyFavoriteUnit = payload;
+    },
+    menuSaved(fan, /** @type {PayloadAction<Fan['menu']>} */ { payload }) {
+      fan.menu = payload;
     },
 
     appOpened(fan, /** @type {PayloadAction<number>} */ { payload: now }) {

@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+import * as field from './fields';
+
+/** @import {Page} from '../utils/stories/story' */
+
+/** @param {unknown} value */
+const textOf = (value) =>
+  typeof value === 'string' || typeof value === 'number'
+    ? String(value).trim() || undefined
+    : undefined;
+
+/**
+ * Pages are most of a manifest, so they are read without a schema's cost.
+ *
+ * @param {unknown} record
+ * @returns {Page}
+ */
+function readPage(record) {
+  const { speaker, text = textOf(record), imageUrl } = Object(record);
+  return { speaker: textOf(speaker), text: textOf(text), imageUrl: textOf(imageUrl) };
+}
+
+export const storySchema = v.object({
+  id: field.text,
+  title: field.text,
+  talentIds: field.idList,
+  original: field.minor(field.flag),
+  // Guessing at an unreadable date could show a story before its day.
+  publishedAt: field.optional(field.date),
+  pages: v.pipe(
+    v.nullish(v.array(v.unknown()), []),
+    v.transform((pages) => pages.map(readPage).filter((page) => page.text || page.imageUrl)),
+  ),
+});

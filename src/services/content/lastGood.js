@@ -1,0 +1,54 @@
+// The cached copy of each record, which stands in when a sync brings a malformed one.
+import { ARRIVALS, ROSTER, SONGS, STORIES, shelfPart } from './partNames';
+
+/** @import {Catalogue} from '../../api/records' */
+/** @import {Arrivals} from '../../utils/stories/arrivals' */
+/** @import {Story} from '../../utils/stories/story' */
+/** @import {FanData} from '../saving/schema' */
+/** @import {ContentCache, Head} from './cache' */
+
+/** @type {(cache: ContentCache, head: Head | null, part: string) => Promise<any>} */
+const readIfWhole = async (cache, head, part) =>
+  head && cache.readPart(head, part).catch(() => null);
+
+/**
+ * The fan's own copies stand in where the cache is gone.
+ *
+ * @type {(cache: ContentCache, head: Head | null, fan: FanData) => Promise<{catalogue: Catalogue, arrivals: Arrivals | null}>}
+ */
+export async function readLastGood(cache, head, { profile, watched }) {
+  const roster = await readIfWhole(cache, head, ROSTER);
+  const stories = await readIfWhole(cache, head, STORIES);
+  const entries = head && (await cache.readEntries(head, head.months).catch(() => null));
+  const favourite = profile && {
+    id: profile.favoriteTalentId,
+    name: profile.favoriteName,
+    colorHex: profile.themeColorHex,
+  };
+  return {
+    catalogue: {
+      talents: roster?.talents ?? (favourite && !profile.favoriteRemoved ? [favourite] : []),
+      units: roster?.units ?? [],
+      entries: entries ?? watched,
+      stories: stories ?? [],
+      songs: (await readIfWhole(cache, head, SONGS)) ?? [],
+    },
+    arrivals: stories && (await readIfWhole(cache, head, ARRIVALS)),
+  };
+}
+
+/**
+ * Gives each story that was kept from the cache its pages, and drops one whose pages are lost.
+ *
+ * @type {(cache: ContentCache, head: Head | null, stories: Catalogue['stories']) => Promise<Story[]>}
+ */
+export async function withKeptPages(cache, head, stories) {
+  const shelves = new Set(stories.flatMap((story) => ('shelf' in story ? [story.shelf] : [])));
+  const read = [...shelves].map((shelf) => readIfWhole(cache, head, shelfPart(shelf)));
+  const keptPages = new Map((await Promise.all(read)).flatMap((shelf) => shelf ?? []));
+  return stories.flatMap((story) => {
+    if ('pages' in story) return [story];
+    const pages = /** @type {Story['pages'] | undefined} */ (keptPages.get(story.id));
+    return pages ? [{ ...story, pages }] : [];
+  });
+}

@@ -1,0 +1,17 @@
+/**
+ * @typedef {{speaker?: string, text?: string, imageUrl?: string}} Page Has text, a picture or both.
+ *
+ * @typedef {object} StoryDetails
+ * @property {string} id
+ * @property {string} title
+ * @property {string[]} talentIds
+ * @property {boolean} [original]
+ * @property {string} [publishedAt]
+ *
+ * @typedef {StoryDetails & {pages: Page[]}} Story
+ * @typedef {StoryDetails & {pageCount: number, shelf: number}} ListedStory
+ *   Its pages are cached apart from the list, on a shelf with a few other stories' pages.
+ */
+
+/** @type {(story: StoryDetails, today: string) => boolean} */
+export const isPublished = ({ publishedAt = '' }, today) => publishedAt <= today;
