@@ -39,7 +39,7 @@ await press('Next');
 await page.getByLabel('Mascot name').fill('Mochi');
 await press('Next');
 await press('Allow');
-await page.getByText('Dates and alarms').waitFor();
+await page.getByText('Glowing for').waitFor();
 await shoot('home');
 
 await favour('Suzu');

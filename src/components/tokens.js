@@ -40,6 +40,7 @@ export const type = StyleSheet.create({
   body: font(16, 22, '400'),
   label: font(14, 19, '600'),
   caption: font(14, 19, '400'),
+  small: font(12, 16, '600'),
 });
 
 /** A line height pushes the text of a one-line input low on iOS. */

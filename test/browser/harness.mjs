@@ -60,6 +60,20 @@ export async function setUp(t, { content, now = START, ...options } = {}) {
   return { ...site, context, page: await context.newPage() };
 }
 
+/** Drags with a real finger, which the browser may take for a scroll. The context needs `hasTouch`. */
+export async function touchDrag(page, from, to, steps = 12) {
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', [from]);
+  for (let step = 1; step <= steps; step++) {
+    const between = (axis) => from[axis] + ((to[axis] - from[axis]) * step) / steps;
+    await touch('touchMove', [{ x: between('x'), y: between('y') }]);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await touch('touchEnd', []);
+}
+
 export async function openApp(t, options) {
   const app = await setUp(t, options);
   await app.page.goto('/');

@@ -1,52 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCardStyle } from '../../components/Card';
-import { IconDisc } from '../../components/IconDisc';
+import { FEATURE_TILES } from '../../components/features';
+import { MenuIcon } from '../../components/MenuIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { layout, radius, space, textWidth } from '../../components/tokens';
-import { useTheme } from '../../hooks/useTheme';
+import { BADGES } from './badges';
 
-/**
- * @param {{
- *   name: string,
- *   detail: string,
- *   icon: import('../../components/Icon').Glyph,
- *   badge?: number,
- *   onPress: () => void,
- * }} props
- */
-export function Tile({ name, detail, icon, badge = 0, onPress }) {
-  const { danger } = useTheme();
-  return (
-    <Touchable onPress={onPress} style={[useCardStyle(), styles.tile]}>
-      <IconDisc icon={icon} size={48} />
-      <View>
-        <Text variant="heading">{name}</Text>
-        <Text variant="caption" tone={badge > 0 ? 'danger' : 'muted'}>
-          {detail}
-        </Text>
-      </View>
-      {badge > 0 && (
-        <View aria-hidden style={[layout.centre, styles.badge, { backgroundColor: danger }]}>
-          <Text variant="label" tone="card">
-            {badge}
-          </Text>
-        </View>
-      )}
-    </Touchable>
-  );
-}
+export const Tile = memo(
+  /** @param {import('../../utils/menu').MenuItem} props */
+  function Tile({ featureKey, iconStyleId }) {
+    const { navigate } = useNavigation();
+    const { name } = FEATURE_TILES[featureKey];
+    const Badge = BADGES[featureKey];
+    return (
+      <Touchable
+        onPress={() => navigate(name)}
+        onLongPress={() => navigate('EditMenu')}
+        style={[useCardStyle(), layout.centre, styles.place, styles.tile]}
+      >
+        <MenuIcon {...{ featureKey, iconStyleId }} />
+        <Text variant="strong">{name}</Text>
+        {Badge && <Badge />}
+      </Touchable>
+    );
+  },
+);
+
+/** Keeps the tiles of a short last row as wide as the others. */
+export const EmptyPlace = () => <View style={styles.place} />;
 
 const styles = StyleSheet.create({
-  // Large text makes a tile too wide to share its row.
-  tile: { flexGrow: 1, flexBasis: '40%', minWidth: textWidth(132), gap: space.sm },
-  badge: {
-    position: 'absolute',
-    top: space.lg,
-    right: space.lg,
-    minWidth: 28,
-    minHeight: 28,
-    paddingHorizontal: space.sm,
-    borderRadius: radius.round,
+  // Three to a row, and fewer when large text needs the room.
+  place: { flexGrow: 1, flexBasis: '28%', minWidth: textWidth(84) },
+  tile: {
+    gap: space.xs,
+    marginTop: space.md,
+    paddingHorizontal: 0,
+    paddingTop: space.lg,
+    paddingBottom: space.sm,
+    borderRadius: radius.md,
   },
 });

@@ -39,8 +39,9 @@ export const TraitsCard = memo(
           ))}
         </View>
         <Text variant="caption" tone="muted">
-          Visits from 05:00 to 10:00 add to Morning, and from 22:00 to 03:00 to Night. Each time
-          your mascot grows, its strongest trait leaves a mark.
+          Visits from 05:00 to 10:00 add to Morning, and from 22:00 to 03:00 to Night. Puzzles add
+          to Play, and stories to Reader. Each time your mascot grows, its strongest trait leaves a
+          mark.
         </Text>
         {grownWith.map((trait, index) => (
           <Text key={index} variant="label">

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -49,6 +50,12 @@ export function SettingsScreen() {
         )}
       </Card>
       <Later>
+        <LinkRow
+          label="Edit Menu"
+          detail="Reorder, hide and restyle Home’s icons"
+          picture={<IconDisc icon={LayoutGrid} />}
+          onPress={() => navigate('EditMenu')}
+        />
         <ContentCard />
         <PrivacyCard />
         <LinkRow

@@ -1,0 +1,87 @@
+import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { FEATURE_TILES } from '../../components/features';
+import { Icon } from '../../components/Icon';
+import { MenuIcon } from '../../components/MenuIcon';
+import { Sheet, SheetPage } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { layout, radius, space } from '../../components/tokens';
+import { useFan } from '../../hooks/useStore';
+import { useTheme } from '../../hooks/useTheme';
+import { STAGES, STAGE_XP, stageOf } from '../../utils/mascot/growth';
+import { ICON_STYLES, isUnlocked } from '../../utils/menu';
+
+/** @import {IconStyle, MenuItem} from '../../utils/menu' */
+
+/** @type {(style: IconStyle, mascot: import('../../utils/mascot/growth').Mascot) => string} */
+function howToUnlock({ stage }, { name, xp }) {
+  const growth = stage === 'baby' ? 'hatches' : `is ${stage === 'adult' ? 'an' : 'a'} ${stage}`;
+  return `Unlocks when ${name} ${growth}: ${STAGE_XP[STAGES.indexOf(stage)] - xp} XP to go`;
+}
+
+/**
+ * @param {{
+ *   item: MenuItem,
+ *   onChoose: (id: IconStyle['id'], forAll: boolean) => void,
+ *   onClose: () => void,
+ * }} props
+ */
+export function IconStyleSheet({ item: { featureKey, iconStyleId }, onChoose, onClose }) {
+  const { well, accent, muted } = useTheme();
+  const mascot = useFan((fan) => fan.mascot);
+  const title = `Icon style for ${FEATURE_TILES[featureKey].name}`;
+  const chooseForAll = () => {
+    onChoose(iconStyleId, true);
+    onClose();
+  };
+  return (
+    <Sheet label={title} onClose={onClose}>
+      <SheetPage
+        title={title}
+        onClose={onClose}
+        footer={
+          <View style={layout.wrap}>
+            <Button grow look="soft" label="Use for every icon" onPress={chooseForAll} />
+            <Button grow label="Done" onPress={onClose} />
+          </View>
+        }
+      >
+        <View role="radiogroup" aria-label="Icon style">
+          {ICON_STYLES.map((style) => {
+            const locked = !isUnlocked(style, stageOf(mascot));
+            const chosen = style.id === iconStyleId;
+            return (
+              <Touchable
+                key={style.id}
+                role="radio"
+                aria-checked={chosen}
+                disabled={locked}
+                onPress={() => onChoose(style.id, false)}
+                style={[layout.row, styles.option, chosen && { backgroundColor: well }]}
+              >
+                <MenuIcon featureKey={featureKey} iconStyleId={style.id} />
+                <View style={layout.rest}>
+                  <Text variant="strong">{style.name}</Text>
+                  {locked && (
+                    <Text variant="caption" tone="muted">
+                      {howToUnlock(style, mascot)}
+                    </Text>
+                  )}
+                </View>
+                {locked && <Icon glyph={Lock} color={muted} />}
+                {chosen && <Icon glyph={Check} color={accent} />}
+              </Touchable>
+            );
+          })}
+        </View>
+      </SheetPage>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { padding: space.sm, paddingRight: space.md, borderRadius: radius.md },
+});

@@ -1,0 +1,86 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { FEATURE_TILES } from '../../components/features';
+import { Text } from '../../components/Text';
+import { layout, space } from '../../components/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { moveItem } from '../../utils/menu';
+import { MenuRow } from './MenuRow';
+
+/** @import {Feature, MenuItem} from '../../utils/menu' */
+
+const HINT = 'Drag to reorder. Tap an icon to restyle it.';
+
+/** @param {MenuItem} item */
+const keyOf = (item) => item.featureKey;
+
+/**
+ * @param {{
+ *   items: MenuItem[],
+ *   onChange: (items: MenuItem[]) => void,
+ *   onRestyle: (feature: Feature) => void,
+ * }} props
+ */
+export function MenuList({ items, onChange, onRestyle }) {
+  const scroller = /** @type {import('react-native-reanimated').AnimatedRef<any>} */ (
+    useAnimatedRef()
+  );
+  const [lastMove, setLastMove] = useState(/** @type {string | null} */ (null));
+  useAnnouncement(lastMove);
+
+  const move = useCallback(
+    (/** @type {number} */ from, /** @type {number} */ to) => {
+      onChange(moveItem(items, from, to));
+      const { name } = FEATURE_TILES[items[from].featureKey];
+      setLastMove(`${name} is now number ${to + 1} of ${items.length}.`);
+    },
+    [items, onChange],
+  );
+
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <Animated.ScrollView ref={scroller} contentContainerStyle={[layout.gutter, styles.content]}>
+        <Text variant="caption" tone="onFill" role="status">
+          {lastMove ?? HINT}
+        </Text>
+        <Sortable.Grid
+          customHandle
+          data={items}
+          keyExtractor={keyOf}
+          rowGap={space.sm}
+          scrollableRef={scroller}
+          dragActivationDelay={0}
+          // A drag starts a frame after the touch, and a quick finger is far away by then.
+          dragActivationFailOffset={Infinity}
+          activeItemScale={1.03}
+          inactiveItemOpacity={1}
+          enableActiveItemSnap={false}
+          overDrag="vertical"
+          itemEntering={null}
+          itemExiting={null}
+          onDragEnd={({ fromIndex, toIndex }) => move(fromIndex, toIndex)}
+          renderItem={({ item, index }) => (
+            <MenuRow
+              item={item}
+              onRestyle={() => onRestyle(item.featureKey)}
+              onUp={index > 0 ? () => move(index, index - 1) : undefined}
+              onDown={index < items.length - 1 ? () => move(index, index + 1) : undefined}
+              onToggle={() =>
+                onChange(
+                  items.map((each) => (each === item ? { ...item, visible: !item.visible } : each)),
+                )
+              }
+            />
+          )}
+        />
+      </Animated.ScrollView>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.sm, paddingBottom: space.md },
+});

@@ -1,0 +1,108 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Lock from 'lucide-react-native/icons/lock';
+import { Platform, StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { Card } from '../../components/Card';
+import { FEATURE_TILES } from '../../components/features';
+import { Icon } from '../../components/Icon';
+import { MenuIcon } from '../../components/MenuIcon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { layout, radius, space, textWidth } from '../../components/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { canHide, iconStyleOf } from '../../utils/menu';
+
+/** @param {{label: string, glyph: import('../../components/Icon').Glyph, onPress?: () => void}} props */
+function Control({ label, glyph, onPress }) {
+  const { accent, hairline } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={!onPress}
+      onPress={() => onPress?.()}
+      style={layout.centre}
+    >
+      <Icon glyph={glyph} size={22} color={onPress ? accent : hairline} />
+    </Touchable>
+  );
+}
+
+/**
+ * @param {{
+ *   item: import('../../utils/menu').MenuItem,
+ *   onRestyle: () => void,
+ *   onToggle: () => void,
+ *   onUp?: () => void,
+ *   onDown?: () => void,
+ * }} props
+ */
+export function MenuRow({ item, onRestyle, onToggle, onUp, onDown }) {
+  const { muted } = useTheme();
+  const { featureKey, visible, iconStyleId } = item;
+  const { name } = FEATURE_TILES[featureKey];
+  return (
+    <Card style={styles.row}>
+      <Touchable
+        aria-label={`Icon style for ${name}`}
+        onPress={onRestyle}
+        style={!visible && styles.faded}
+      >
+        <MenuIcon {...{ featureKey, iconStyleId }} />
+      </Touchable>
+      <View style={styles.name}>
+        <Sortable.Handle>
+          <View style={styles.handle}>
+            <View style={layout.rest}>
+              <Text variant="strong" tone={visible ? 'text' : 'muted'}>
+                {name}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {visible ? iconStyleOf(iconStyleId).name : 'Hidden'}
+              </Text>
+            </View>
+            <Icon glyph={GripVertical} size={16} color={muted} />
+          </View>
+        </Sortable.Handle>
+      </View>
+      <View style={styles.controls}>
+        <Control label={`Move ${name} up`} glyph={ChevronUp} onPress={onUp} />
+        <Control label={`Move ${name} down`} glyph={ChevronDown} onPress={onDown} />
+        {canHide(featureKey) ? (
+          <Control
+            label={`${visible ? 'Hide' : 'Show'} ${name}`}
+            glyph={visible ? Eye : EyeOff}
+            onPress={onToggle}
+          />
+        ) : (
+          <Control label={`${name} can’t be hidden`} glyph={Lock} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 0,
+    padding: space.sm,
+    paddingRight: 0,
+    borderRadius: radius.md,
+  },
+  faded: { opacity: 0.35 },
+  name: { flex: 1, minWidth: textWidth(96) },
+  handle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 48,
+    paddingLeft: space.sm,
+    ...Platform.select({ web: /** @type {object} */ ({ touchAction: 'none', cursor: 'grab' }) }),
+  },
+  controls: { flexDirection: 'row', marginLeft: 'auto' },
+});

@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+import { castOptions, castTest } from './cast';
+
+const [day, night, idle] = ['day', 'night', 'idle'].map((id, order) => ({ id, name: id, order }));
+const [momo, koyuki, yoru, solo] = [
+  ['momo', 'day'],
+  ['koyuki', 'day'],
+  ['yoru', 'night'],
+  ['solo', undefined],
+].map(([id, unitId]) => ({ id, name: id, unitId }));
+const roster = { units: [idle, night, day], talents: [yoru, momo, koyuki, solo] };
+
+const ITEMS = {
+  wholeUnit: { unitId: 'day', talentIds: [] },
+  duet: { talentIds: ['momo', 'yoru'] },
+  nobody: { talentIds: [] },
+};
+const found = (choice) => Object.keys(ITEMS).filter((key) => castTest(roster, choice)(ITEMS[key]));
+
+test('an item belongs to its talents and their units, or to every member of the unit it names', () => {
+  expect(found({})).toEqual(['wholeUnit', 'duet', 'nobody']);
+  expect(found({ unit: night })).toEqual(['duet']);
+  expect(found({ talent: momo })).toEqual(['wholeUnit', 'duet']);
+  expect(found({ talent: koyuki })).toEqual(['wholeUnit']);
+  expect(found({ talent: solo })).toEqual([]);
+});
+
+test('exactly those who would give a result are offered, in the editors’ order', () => {
+  const cast = fc.record({
+    unitId: fc.constantFrom('day', 'night', 'unknown', undefined),
+    talentIds: fc.subarray(['momo', 'koyuki', 'yoru', 'solo', 'unknown']),
+  });
+  fc.assert(
+    fc.property(
+      fc.array(cast, { maxLength: 3 }),
+      fc.constantFrom(day, undefined),
+      (items, unit) => {
+        const gives = (choice) => items.some(castTest(roster, choice));
+        expect(castOptions(roster, items, unit)).toEqual({
+          units: [day, night, idle].filter((each) => gives({ unit: each })),
+          talents: [momo, koyuki, yoru, solo].filter((talent) => gives({ unit, talent })),
+        });
+      },
+    ),
+  );
+});
