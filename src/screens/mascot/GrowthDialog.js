@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { MascotFigure } from '../../components/mascot/MascotFigure';
+import { SparkleBurst } from '../../components/SparkleBurst';
 import { Text } from '../../components/Text';
 import { layout, radius } from '../../components/tokens';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useAppDispatch, useFan } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { fanActions } from '../../services/store/fanSlice';
-import { SparkleBurst } from './SparkleBurst';
 
 const NEWS = ['hatched', 'grew into a child', 'is all grown up'];
 

@@ -1,9 +1,9 @@
 import { Animated } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { sparklePath } from '../../components/sparklePath';
-import { layout } from '../../components/tokens';
-import { useEntrance } from '../../hooks/useEntrance';
-import { useTheme } from '../../hooks/useTheme';
+import { sparklePath } from './sparklePath';
+import { layout } from './tokens';
+import { useEntrance } from '../hooks/useEntrance';
+import { useTheme } from '../hooks/useTheme';
 
 const RING = Array.from({ length: 22 }, (_, index) => {
   const angle = (index / 22) * 2 * Math.PI;
