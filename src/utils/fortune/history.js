@@ -1,0 +1,43 @@
+// The store imports this at launch, so it must stay clear of the texts.
+import { HOUR, instantOf } from '../dates';
+
+/**
+ * @typedef {object} Reading
+ * @property {string} date
+ * @property {1 | 2 | 3 | 4 | 5} rank 5 is best.
+ * @property {string} luckyColorHex
+ * @property {string} luckyColorName
+ * @property {string} luckyItem
+ * @property {string} message
+ *
+ * @typedef {{date: string, reading: Reading | undefined}} FortuneDay
+ */
+
+const DAYS_KEPT = 30;
+const DAYS_SHOWN = 7;
+const DAY = 24 * HOUR;
+
+/** @param {string} date Counted in UTC, where every day is the same length. */
+export const dayNumber = (date) => instantOf(date, '00:00', 0) / DAY;
+
+/** @param {number} day */
+export const dateOfDay = (day) => new Date(day * DAY).toISOString().slice(0, 10);
+
+/** @type {(readings: Reading[], date: string) => Reading | undefined} */
+export const readingOn = (readings, date) => readings.find((reading) => reading.date === date);
+
+/**
+ * A day's first reading wins. The one revealed longest ago makes room: going by date would let a
+ * wrong clock wipe the history, or drop the reading just revealed.
+ *
+ * @type {(readings: Reading[], reading: Reading) => Reading[]}
+ */
+export const withReading = (readings, reading) =>
+  readingOn(readings, reading.date) ? readings : [...readings, reading].slice(-DAYS_KEPT);
+
+/** @type {(readings: Reading[], today: string) => FortuneDay[]} Today comes first. */
+export const lastWeek = (readings, today) =>
+  Array.from({ length: DAYS_SHOWN }, (_, daysAgo) => {
+    const date = dateOfDay(dayNumber(today) - daysAgo);
+    return { date, reading: readingOn(readings, date) };
+  });

@@ -1,0 +1,59 @@
+import { COLOURS, ITEMS } from './charms';
+import { dayNumber } from './history';
+import { MESSAGES } from './messages';
+import { BEST_RANK } from './ranks';
+
+/** @import {Reading} from './history' */
+
+/**
+ * Stirs after every character, so that tomorrow's date gives nothing like today's number.
+ *
+ * @param {...(string | number)} parts The first names the field, which keeps fields unrelated.
+ */
+function hash(...parts) {
+  const text = parts.join('|');
+  let state = 0x9e3779b9;
+  for (let index = 0; index < text.length; index++) {
+    state = Math.imul(state ^ text.charCodeAt(index), 0x85ebca6b);
+    state = Math.imul(state ^ (state >>> 13), 0xc2b2ae35);
+    state ^= state >>> 16;
+  }
+  return state >>> 0;
+}
+
+/**
+ * Deals one card a day from a shuffled deck, so none comes back until all have been dealt.
+ *
+ * @type {<Card>(deck: Card[], day: number, shuffle: number) => Card}
+ */
+function deal(deck, day, shuffle) {
+  const shuffled = deck
+    .map((card, index) => ({ card, place: hash(shuffle, index) }))
+    .sort((first, second) => first.place - second.place);
+  // A clock can be set before 1970.
+  return shuffled[((day % deck.length) + deck.length) % deck.length].card;
+}
+
+/**
+ * Items and messages are shuffled by the install alone, so that a new favourite can't bring a repeat.
+ *
+ * @type {(installSeed: number, date: string, favouriteId: string) => Reading}
+ */
+export function readingFor(installSeed, date, favouriteId) {
+  const day = dayNumber(date);
+  const roll = hash('rank', installSeed, date, favouriteId);
+  const rank = /** @type {Reading['rank']} */ (1 + (roll % BEST_RANK));
+  const [luckyColorName, luckyColorHex] = deal(
+    COLOURS,
+    day,
+    hash('colour', installSeed, favouriteId),
+  );
+  return {
+    date,
+    rank,
+    luckyColorHex,
+    luckyColorName,
+    luckyItem: deal(ITEMS, day, hash('item', installSeed)),
+    message: deal(MESSAGES[rank], day, hash('message', installSeed, rank)),
+  };
+}
