@@ -1,6 +1,40 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Later } from '../../components/Later';
 import { Screen } from '../../components/Screen';
+import { Sheet, SheetPage } from '../../components/Sheet';
 import { useGoBack } from '../../hooks/useGoBack';
+import { RevealButton } from './RevealButton';
+import { Slip, UnfoldingSlip } from './Slip';
+import { useFortune } from './useFortune';
+import { WeekCard } from './WeekCard';
+
+/** @import {Reading} from '../../utils/fortune/history' */
 
 export function FortuneScreen() {
-  return <Screen title="Fortune" onBack={useGoBack()} />;
+  const { today, readings, reading, fresh, shaking, reveal } = useFortune();
+  const [reread, setReread] = useState(/** @type {Reading | null} */ (null));
+  const close = () => setReread(null);
+  const shown = shaking ? undefined : reading;
+  const TodaysSlip = fresh ? UnfoldingSlip : Slip;
+
+  return (
+    <Screen title="Fortune" onBack={useGoBack()} view={reread?.date}>
+      <View>
+        {!shown && <RevealButton today={today} drawn={reading} onPress={reveal} />}
+        {/* A browser reads out only a status that was there before its content. */}
+        <View role="status">{shown && <TodaysSlip reading={shown} />}</View>
+      </View>
+      <Later>
+        <WeekCard {...{ today, readings }} todayHidden={!shown} onOpen={setReread} />
+      </Later>
+      {reread && (
+        <Sheet label="Your fortune" onClose={close}>
+          <SheetPage title="Your fortune" onClose={close}>
+            <Slip reading={reread} />
+          </SheetPage>
+        </Sheet>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { useCardStyle } from '../../components/Card';
+import { CROWD_SPAN, PenlightCrowd } from '../../components/PenlightCrowd';
+import { Text } from '../../components/Text';
+import { layout, space } from '../../components/tokens';
+import { Touchable } from '../../components/Touchable';
+import { longDate } from '../../utils/dateText';
+import { FortuneBox, ShakenBox } from './FortuneBox';
+
+/**
+ * The box on its stage and the words under it, as one button.
+ *
+ * @param {{today: string, drawn?: import('../../utils/fortune/history').Reading, onPress: () => void}} props
+ *   The box shakes once a reading is `drawn`.
+ */
+export function RevealButton({ today, drawn, onPress }) {
+  return (
+    <View style={styles.whole}>
+      <Text variant="strong" tone="onFill" centred>
+        {longDate(today)}
+      </Text>
+      <Touchable onPress={onPress} style={layout.stack}>
+        <View aria-hidden style={styles.stage}>
+          <PenlightCrowd />
+          {drawn ? <ShakenBox reading={drawn} /> : <FortuneBox />}
+        </View>
+        <View style={[useCardStyle(), styles.label]}>
+          <Text variant="heading" tone="accent" centred>
+            {drawn ? 'Shaking the box…' : 'Reveal today’s fortune'}
+          </Text>
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { gap: space.md, paddingBottom: space.xl },
+  stage: { width: '100%', aspectRatio: CROWD_SPAN.width / CROWD_SPAN.height },
+  label: { alignSelf: 'center', minWidth: 256, maxWidth: '100%', paddingVertical: space.md },
+});
