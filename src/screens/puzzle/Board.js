@@ -1,0 +1,48 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { COLUMN_WIDTH, layout, radius, space } from '../../components/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { WHITE } from '../../utils/colour';
+import { ALL_CELLS, columnOf, rowOf } from '../../utils/puzzle/board';
+import { SIZE } from '../../utils/puzzle/rules';
+import { stageColour } from './art';
+
+const RIM = 2;
+
+const CHEQUER = ALL_CELLS.filter((cell) => (rowOf(cell) + columnOf(cell)) % 2 === 1)
+  .map((cell) => `M${columnOf(cell)} ${rowOf(cell)}h1v1h-1Z`)
+  .join('');
+
+/** The largest whole side that lets a row of cells fit across the column. */
+export function useCellSize() {
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  return Math.floor((width - 2 * space.xs) / SIZE);
+}
+
+/** @param {{size: number, children: React.ReactNode}} props `size` is the side of a cell. */
+export function Board({ size, children }) {
+  const { fill } = useTheme();
+  const side = size * SIZE;
+  return (
+    <View style={[styles.board, { backgroundColor: stageColour(fill) }]}>
+      <View style={{ width: side, height: side }}>
+        <View aria-hidden style={layout.decoration}>
+          <Svg width={side} height={side} viewBox={`0 0 ${SIZE} ${SIZE}`}>
+            <Path d={CHEQUER} fill={WHITE} fillOpacity={0.06} />
+          </Svg>
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: {
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    borderWidth: RIM,
+    borderColor: '#FFFFFF66',
+  },
+});

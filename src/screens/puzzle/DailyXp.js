@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { radius, space } from '../../components/tokens';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectToday } from '../../services/store/selectors';
+import { XP_A_DAY, xpOn } from '../../utils/puzzle/rules';
+
+/** @param {{paused: boolean}} props It waits for the last move to play out. */
+export function DailyXp({ paused }) {
+  const earned = useAppSelector((state) => xpOn(state.fan.puzzleXp, selectToday(state)).count);
+  const [shown, setShown] = useState(earned);
+  if (!paused && shown !== earned) setShown(earned);
+  return (
+    <Card style={styles.card}>
+      <Text variant="label">{`Mascot XP from puzzles today: ${shown} of ${XP_A_DAY}`}</Text>
+      <ProgressBar label="XP today" value={Math.min(shown, XP_A_DAY)} max={XP_A_DAY} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, marginTop: 'auto', marginHorizontal: space.lg, borderRadius: radius.md },
+});

@@ -1,0 +1,68 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { MascotFigure } from '../../components/mascot/MascotFigure';
+import { Text } from '../../components/Text';
+import { layout, radius, space, textWidth } from '../../components/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useEntrance } from '../../hooks/useEntrance';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useFan } from '../../hooks/useStore';
+import { useTheme } from '../../hooks/useTheme';
+import { xpReason } from '../../utils/puzzle/words';
+
+/** @type {import('../../components/mascot/types').Reaction} */
+const CHEER = { kind: 'pat', id: 1 };
+
+/** @param {{score: number, xp: number, isBest: boolean, onPlayAgain: () => void}} props */
+export function EndCard({ score, xp, isBest, onPlayAgain }) {
+  const { well } = useTheme();
+  const { name, seed, grownWith } = useFan((fan) => fan.mascot);
+  const still = useReducedMotion();
+  const scale = useEntrance(260).interpolate({ inputRange: [0, 1], outputRange: [0.8, 1] });
+  const title = isBest ? 'New best!' : 'That’s the show!';
+  const earned = `+${xp} XP for ${name}`;
+  useAnnouncement(`${title} Final score ${score}. ${earned}`);
+
+  return (
+    <Animated.View style={[styles.frame, { transform: [{ scale }] }]}>
+      <Card>
+        <View role="alert" style={layout.stack}>
+          <View style={layout.centre}>
+            <Text variant="title" tone="accent" level={2} centred>
+              {title}
+            </Text>
+            <Text variant="display" centred>
+              {score}
+            </Text>
+            <Text variant="label" tone="muted" centred>
+              Final score
+            </Text>
+          </View>
+          <View style={[layout.wrap, layout.centre, styles.reward, { backgroundColor: well }]}>
+            <MascotFigure
+              {...{ seed, grownWith, still }}
+              feeling="happy"
+              reaction={CHEER}
+              size={84}
+            />
+            <View style={styles.words}>
+              <Text variant="strong">{earned}</Text>
+              <Text variant="caption" tone="muted">
+                {xpReason(score, xp)}
+              </Text>
+            </View>
+          </View>
+        </View>
+        <Button label="Play again" icon={RotateCcw} onPress={onPlayAgain} />
+      </Card>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { padding: space.lg },
+  reward: { borderRadius: radius.md, padding: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(120) },
+});

@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { radius, space, textScale } from '../../components/tokens';
+
+/** @import {Show} from '../../utils/puzzle/show' */
+
+const FEW_MOVES = 3;
+
+/** @param {{label: string, value: number, tone?: import('../../components/Text').Tone}} props */
+function Figure({ label, value, tone }) {
+  // A row that wrapped as the score grew would move the board under the finger.
+  const [scale] = useState(textScale);
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      <Text variant={scale > 1.4 ? 'strong' : 'title'} tone={tone}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** @param {{score: number, show: Show | null}} props It climbs with each step of a cascade. */
+function Score({ score, show }) {
+  const [beat, setBeat] = useState({ show, points: 0 });
+  useEffect(() => {
+    const timers = show?.beats.map(({ at, points }) =>
+      setTimeout(() => setBeat({ show, points }), at),
+    );
+    return () => timers?.forEach(clearTimeout);
+  }, [show]);
+  const gained = beat.show === show ? beat.points : 0;
+  return <Figure label="Score" value={score + gained} tone="accent" />;
+}
+
+/** @param {{game: import('../../utils/puzzle/rules').Game, best: number, show: Show | null}} props */
+export function Scoreboard({ game: { movesLeft, score }, best, show }) {
+  return (
+    <Card style={styles.card}>
+      <Figure label="Moves" value={movesLeft} tone={movesLeft <= FEW_MOVES ? 'danger' : 'text'} />
+      <Score {...{ score, show }} />
+      <Figure label="Best" value={best} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: 0,
+    padding: space.sm,
+    marginHorizontal: space.lg,
+    borderRadius: radius.md,
+  },
+  figure: { flex: 1, alignItems: 'center' },
+});
