@@ -1,0 +1,69 @@
+import { readFileSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseManifest } from '../../src/api/manifest';
+import { readCatalogue } from '../../src/api/records';
+
+const ROOT = path.join(__dirname, '../..');
+const NOTHING = { talents: [], units: [], stories: [], songs: [], entries: [] };
+const GUESTS = ['Conductor', 'Mrs Oda', 'Ms Tachibana', 'Sota’s gran'];
+
+const manifest = parseManifest(readFileSync(path.join(ROOT, 'content/manifest.json'), 'utf8'));
+const { talents, stories, songs, entries } = readCatalogue(manifest, NOTHING);
+const talentById = new Map(talents.map((talent) => [talent.id, talent]));
+const filesIn = (folder) => readdirSync(path.join(ROOT, folder)).sort();
+
+test('the app reads every demo story and song as it is written', () => {
+  expect(stories.length).toBeGreaterThanOrEqual(8);
+  expect(songs.length).toBeGreaterThanOrEqual(40);
+  expect(stories).toEqual(manifest.stories);
+  expect(songs).toEqual(manifest.songs);
+});
+
+test('stories and songs name only real talents, and every talent has both', () => {
+  for (const records of [stories, songs]) {
+    const named = new Set(records.flatMap(({ talentIds }) => talentIds));
+    expect(named).toEqual(new Set(talentById.keys()));
+  }
+});
+
+test('every speaker is in the story’s cast or is a known guest', () => {
+  for (const { talentIds, pages } of stories) {
+    const voices = [undefined, ...GUESTS, ...talentIds.map((id) => talentById.get(id).name)];
+    expect(pages.filter(({ speaker }) => !voices.includes(speaker))).toEqual([]);
+  }
+});
+
+test('every story opens on a picture', () => {
+  expect(stories.filter(({ pages }) => !pages[0].imageUrl)).toEqual([]);
+});
+
+test('the pictures that stories show are the ones on disk, each with its drawing', () => {
+  const shown = new Set(
+    stories.flatMap(({ pages }) => pages.flatMap((page) => page.imageUrl ?? [])),
+  );
+  const pictures = filesIn('content/images');
+  expect([...shown].sort()).toEqual(pictures.map((file) => `images/${file}`));
+  expect(filesIn('tools/story-art/scenes')).toEqual(
+    pictures.map((file) => file.replace('.jpg', '.mjs')),
+  );
+});
+
+test('a unit’s songs are sung by its members', () => {
+  for (const { unitId, talentIds } of songs.filter((song) => song.unitId)) {
+    expect(new Set(talentIds.map((id) => talentById.get(id).unitId))).toEqual(new Set([unitId]));
+  }
+});
+
+test('a title with kanji has a reading without any', () => {
+  const unreadable = songs.filter(({ title, reading = title }) => /\p{Script=Han}/u.test(reading));
+  expect(unreadable).toEqual([]);
+});
+
+test('every single in the calendar is a song with the same singers and day of the year', () => {
+  const singles = entries.filter(({ kind }) => kind === 'release');
+  expect(singles).not.toEqual([]);
+  for (const { title, date, talentIds } of singles) {
+    const song = songs.find((candidate) => title.includes(`“${candidate.title}”`));
+    expect(song).toMatchObject({ talentIds, releaseDate: expect.stringContaining(date.slice(4)) });
+  }
+});

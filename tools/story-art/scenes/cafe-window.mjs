@@ -1,0 +1,78 @@
+import { beam, pendant, sparkle } from '../props/lights.mjs';
+import { backdrop, cloud } from '../props/outdoors.mjs';
+import { books, floor, mug, plant, steam, windowOnto } from '../props/rooms.mjs';
+import {
+  at,
+  blur,
+  bothSides,
+  disc,
+  down,
+  group,
+  line,
+  oval,
+  rect,
+  shape,
+  times,
+  turn,
+} from '../svg.mjs';
+
+export default group(
+  backdrop('#3c2428', '#6c4030', '#382028'),
+  windowOnto(
+    190,
+    60,
+    580,
+    390,
+    '#2c4c44',
+    3,
+    backdrop('#90c0e8', '#ffe8c0', '#ffd098'),
+    cloud(560, 160, 0.9, '#fff', '#ffe8d8'),
+    blur(
+      2,
+      times(7, (i, random) =>
+        at(
+          180 + i * 88,
+          random(230, 290),
+          1,
+          rect(0, 0, 86, 240, ['#f0c0a0', '#e8d8c0', '#d8a8a0'][i % 3]),
+          shape('M-4 0L12-26H74L90 0Z', '#8880a0'),
+          times(6, (n) => rect(14 + (n % 2) * 38, 20 + Math.floor(n / 2) * 52, 20, 32, '#8898b8')),
+        ),
+      ),
+      times(26, (_, random) =>
+        disc(random(660, 800), random(170, 330), random(18, 34), '#d8b850c0'),
+      ),
+    ),
+    times(12, (i) => rect(190 + i * 49, 30, 49, 84, i % 2 ? '#fff4e0' : '#d86048', 22)),
+  ),
+  line('M430 230a50 50 0 1 0 100 0a50 50 0 1 0-100 0', '#e8b040', 4),
+  sparkle(480, 230, 40, '#e8b040'),
+  rect(0, 470, 960, 130, '#40242a'),
+  times(8, (i) => rect(12 + i * 120, 486, 96, 96, '#ffffff0a', 3)),
+  floor(600, '#7c4c38', '#301c24'),
+  beam('M200 440H770L900 720H60Z', '#ffd898', 0.4),
+  pendant(96, 150, '#2c6454'),
+  pendant(864, 150, '#2c6454'),
+  books(30, 400, 6, ['#b85848', '#d8b070', '#48786c']),
+  plant(870, 600, 1.7),
+  bothSides(
+    line('M220 720L210 500Q210 440 262 440T312 500V600M240 600V500q22-40 44 0V600', '#281418', 10),
+    oval(280, 610, 82, 20, '#a83038'),
+    line('M340 620l10 100', '#281418', 10),
+  ),
+  rect(468, 560, 24, 160, '#20141c'),
+  oval(480, 556, 186, 42, '#b09888'),
+  oval(480, 546, 186, 40, down('#fff8ec', '#e8d4c0')),
+  mug(372, 548, 0.7, '#ff9e6b'),
+  steam(372, 510, 0.8),
+  mug(590, 548, 0.7, '#38a060'),
+  steam(590, 510, 0.8),
+  rect(426, 548, 104, 14, '#3858a8', 2),
+  rect(430, 552, 100, 6, '#fff'),
+  rect(436, 534, 96, 14, '#c83c40', 2),
+  rect(436, 538, 92, 6, '#fff'),
+  rect(472, 484, 16, 44, '#a8d8d8', 7),
+  line('M480 486V456', '#48784c', 3),
+  times(6, (i) => at(480, 448, 1, turn(i * 60, oval(0, -10, 6, 10, '#ff9e6b')))),
+  disc(480, 448, 5, '#ffe070'),
+);

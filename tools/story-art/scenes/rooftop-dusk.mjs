@@ -1,0 +1,40 @@
+import { fairyLights, glow } from '../props/lights.mjs';
+import { backdrop, cloud, gulls, railing, sitter, skyline, stars } from '../props/outdoors.mjs';
+import { floor, plant } from '../props/rooms.mjs';
+import { across, blur, disc, group, line, rect, shape } from '../svg.mjs';
+
+export default group(
+  backdrop('#20205c', '#8c4c98', '#ff9070', '#ffd890', '#ffd890'),
+  stars(50, 160),
+  glow(560, 440, 460, '#ffc070', 0.9),
+  disc(560, 436, 44, '#fff6d8'),
+  cloud(230, 250, 1.4, '#8858a0', '#ffa890'),
+  cloud(780, 190, 1.1, '#7850a0', '#ff9c98'),
+  cloud(620, 350, 0.7, '#e88088', '#ffd8a0'),
+  gulls(430, 200, '#382858'),
+  skyline(540, 110, '#b86888', '#ffe0a8', 2),
+  skyline(580, 120, '#684078', '#ffd080', 6),
+  floor(570, '#8c5470', '#281c40'),
+  glow(560, 590, 300, '#ffa868', 0.6, 70),
+  railing(470, 572, '#2c1c44'),
+  rect(0, 330, 170, 290, across('#241a40', '#48305c')),
+  rect(0, 320, 184, 16, '#1c1434'),
+  rect(60, 420, 76, 200, '#1c1434'),
+  rect(74, 440, 48, 54, '#ffd890'),
+  glow(98, 466, 110, '#ffb860'),
+  line('M30 320V270M120 320V270M30 320L120 274', '#1c1434', 6),
+  rect(14, 170, 122, 104, across('#241a40', '#6c4470'), 14),
+  shape('M10 176L75 144L140 176Z', '#1c1434'),
+  line('M900 640V250M860 280H940M870 304H930M880 326H920', '#1c1434', 5),
+  fairyLights(180, 900, 330, 56, ['#ffd890']),
+  blur(3, shape('M350 640H620L580 720H220Z', '#1c143470')),
+  sitter(420, 596, 1.85, '#1c1434'),
+  sitter(500, 596, 1.75, '#1c1434'),
+  rect(350, 592, 290, 14, '#140e2c', 3),
+  line('M374 606v40M616 606v40', '#140e2c', 10),
+  rect(558, 550, 68, 42, '#58385c', 7),
+  disc(578, 571, 13, '#241a40'),
+  rect(598, 559, 21, 9, '#ffd070', 2),
+  line('M616 550l26-62', '#140e2c', 2.5),
+  plant(820, 680, 1.3, '#303858', '#50304c'),
+);
