@@ -1,7 +1,8 @@
 import * as v from 'valibot';
+import { titleText } from '../utils/search/searchText';
 import * as field from './fields';
 
-export const songSchema = v.object({
+const publishedSong = v.object({
   id: field.text,
   title: field.text,
   reading: field.minor(field.text),
@@ -11,3 +12,8 @@ export const songSchema = v.object({
   shopUrl: field.minor(field.text),
   streamLinkUrl: field.minor(field.text),
 });
+
+export const songSchema = v.pipe(
+  publishedSong,
+  v.transform((song) => ({ ...song, searchText: titleText(song.title, song.reading) })),
+);

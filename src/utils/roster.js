@@ -1,3 +1,6 @@
+import { matches, readQuery } from './search/query';
+import { nameText } from './search/searchText';
+
 /**
  * @typedef {object} Talent
  * @property {string} id
@@ -41,19 +44,10 @@ export function groupByUnit({ talents, units }) {
     .sort((first, second) => byOrder(first.unit, second.unit));
 }
 
-/** @param {string} text */
-const fold = (text) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\s\u0300-\u036f]/g, '')
-    .normalize('NFC')
-    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60));
-
 /** @type {<T extends {name: string}>(named: T[], query: string) => T[]} */
 export function searchNames(named, query) {
-  const wanted = fold(query);
-  return wanted ? named.filter(({ name }) => fold(name).includes(wanted)) : named;
+  const wanted = readQuery(query);
+  return wanted ? named.filter(({ name }) => matches(nameText(name), wanted)) : named;
 }
 
 /**
@@ -62,12 +56,11 @@ export function searchNames(named, query) {
  * @type {(groups: UnitGroup[], query: string) => UnitGroup[]}
  */
 export function searchGroups(groups, query) {
-  const wanted = fold(query);
+  const wanted = readQuery(query);
   if (!wanted) return groups;
-  const matches = (name = '') => fold(name).includes(wanted);
   return groups.flatMap(({ unit, talents }) => {
-    const wholeUnit = matches(unit.name) || matches(unit.seriesName);
-    const found = wholeUnit ? talents : talents.filter((talent) => matches(talent.name));
+    const unitText = nameText(unit.name) + nameText(unit.seriesName ?? '');
+    const found = talents.filter(({ name }) => matches(nameText(name) + unitText, wanted));
     return found.length > 0 ? [{ unit, talents: found }] : [];
   });
 }

@@ -34,6 +34,7 @@ test('with every library merged in, the app asks only for the permissions it use
   const removed = namesOf(app['uses-permission'].filter(isRemoval));
   const declared = namesOf([...app['uses-permission'], ...declaredByLibraries('uses-permission')]);
   expect(declared.filter((name) => !removed.includes(name))).toEqual([
+    'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.INTERNET',
     'android.permission.POST_NOTIFICATIONS',
     'android.permission.RECEIVE_BOOT_COMPLETED',

@@ -5,6 +5,9 @@ import { FakeXMLHttpRequest } from '../fakes/network';
 jest.mock('@dr.pogodin/react-native-fs', () => require('../fakes/fs'));
 jest.mock('@react-native-async-storage/async-storage', () => require('../fakes/asyncStorage'));
 jest.mock('@react-native-community/datetimepicker', () => require('../fakes/dateTimePicker'));
+jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () =>
+  require('../fakes/netInfo'),
+);
 jest.mock('react-native-notify-kit', () => require('../fakes/notifyKit'));
 jest.mock('react-native-permissions', () => require('../fakes/permissions'));
 jest.mock(
@@ -24,6 +27,7 @@ globalThis.XMLHttpRequest = FakeXMLHttpRequest;
 export { control as storage } from '../fakes/asyncStorage';
 export { control as picker } from '../fakes/dateTimePicker';
 export { control as disk } from '../fakes/fs';
+export { control as connection } from '../fakes/netInfo';
 export { control as network } from '../fakes/network';
 export { control as tray } from '../fakes/notifyKit';
 export { control as permission } from '../fakes/permissions';

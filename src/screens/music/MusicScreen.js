@@ -1,6 +1,116 @@
+import Star from 'lucide-react-native/icons/star';
+import { useEffect, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CastFilter } from '../../components/CastFilter';
+import { Chip } from '../../components/Chip';
+import { ContentPending } from '../../components/ContentPending';
 import { Screen } from '../../components/Screen';
+import { SearchBox } from '../../components/SearchBox';
+import { Text } from '../../components/Text';
+import { layout, space } from '../../components/tokens';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGoBack } from '../../hooks/useGoBack';
+import { castTest } from '../../utils/cast';
+import { plural } from '../../utils/plural';
+import { NoSongs } from './NoSongs';
+import { SongList } from './SongList';
+import { useSearchField } from './useSearchField';
+import { useCatalogue, useStarredIds } from './useSongs';
+
+/** @typedef {import('../../utils/cast').CastChoice & {starredOnly?: boolean}} Filters */
+
+/** @param {{catalogue: import('./useSongs').Catalogue, field: ReturnType<typeof useSearchField>}} props */
+function Results({ catalogue: { songs, roster, creditsOf, search }, field }) {
+  const [filters, setFilters] = useState(/** @type {Filters} */ ({}));
+  const { unit, talent, starredOnly = false } = filters;
+  const starredIds = useStarredIds();
+
+  // The pause before the first search is time enough to get ready for it.
+  const isTyping = useAfterPaint(field.typed !== '');
+  useEffect(() => void (isTyping && search.prepare()), [isTyping, search]);
+
+  const found = useMemo(() => search.find(field.query), [search, field.query]);
+  const shown = useMemo(() => {
+    const byCast = unit || talent ? found.filter(castTest(roster, { unit, talent })) : found;
+    return starredOnly ? byCast.filter(({ id }) => starredIds.has(id)) : byCast;
+  }, [found, roster, unit, talent, starredOnly, starredIds]);
+  const count = plural(shown.length, 'song');
+  useAnnouncement(shown === songs ? null : count);
+
+  return (
+    <>
+      {songs.length > 0 && (
+        <View style={[layout.gutter, layout.wrap, styles.controls]}>
+          <CastFilter
+            roster={roster}
+            items={songs}
+            value={filters}
+            onChange={(cast) => setFilters({ ...cast, starredOnly })}
+          />
+          <Chip
+            icon={Star}
+            label="Starred"
+            active={starredOnly}
+            onPress={() => setFilters({ ...filters, starredOnly: !starredOnly })}
+          />
+        </View>
+      )}
+      {shown.length > 0 ? (
+        <>
+          <Text variant="label" tone="onFill" role="status" style={[layout.gutter, styles.count]}>
+            {count} · {found === songs ? 'newest first' : 'best match first'}
+          </Text>
+          <SongList
+            // A new search starts from the top, and draws only the rows in view.
+            key={[field.query, unit?.id, talent?.id, starredOnly].join()}
+            songs={shown}
+            creditsOf={creditsOf}
+          />
+        </>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+          <NoSongs
+            published={songs.length}
+            filteredOut={found.length}
+            lacksStars={starredOnly && !songs.some(({ id }) => starredIds.has(id))}
+            onClearFilters={() => setFilters({})}
+            onClearAll={() => {
+              setFilters({});
+              field.type('');
+            }}
+          />
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+/** @param {{field: ReturnType<typeof useSearchField>}} props */
+function Shop({ field }) {
+  const catalogue = useCatalogue();
+  if (catalogue) return <Results catalogue={catalogue} field={field} />;
+  return (
+    <View style={styles.empty}>
+      <ContentPending name="the songs" />
+    </View>
+  );
+}
 
 export function MusicScreen() {
-  return <Screen title="Music" onBack={useGoBack()} />;
+  const field = useSearchField();
+  return (
+    <Screen title="Music Shop" onBack={useGoBack()} ownScroll>
+      <View style={[layout.gutter, styles.controls]}>
+        <SearchBox label="Search songs" value={field.typed} onChange={field.type} />
+      </View>
+      <Shop field={field} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { paddingBottom: space.sm },
+  count: { paddingVertical: space.xs },
+  empty: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
+});

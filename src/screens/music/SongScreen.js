@@ -1,6 +1,77 @@
+import { useRoute } from '@react-navigation/native';
+import Music from 'lucide-react-native/icons/music';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { ContentPending } from '../../components/ContentPending';
+import { EmptyState } from '../../components/EmptyState';
+import { Later } from '../../components/Later';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { layout } from '../../components/tokens';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectToday } from '../../services/store/selectors';
+import { releaseText } from '../../utils/music/song';
+import { artOf } from './Cover';
+import { Record } from './Record';
+import { Singers } from './Singers';
+import { SongActions } from './SongActions';
+import { StarButton } from './StarButton';
+import { useCatalogue } from './useSongs';
+
+/** @param {{song: import('../../utils/music/song').Song, credits: import('../../utils/music/catalogue').Credits}} props */
+function SongDetails({ song, credits }) {
+  const today = useAppSelector(selectToday);
+  const { title, reading, releaseDate } = song;
+  const { unit, talents } = credits;
+  return (
+    <>
+      <Record art={artOf(song, credits)} />
+      <View style={layout.tight}>
+        <Text variant="title" tone="onFill" level={2} centred selectable>
+          {title}
+        </Text>
+        {reading && reading !== title && (
+          <Text variant="caption" tone="onFill" centred>
+            {reading}
+          </Text>
+        )}
+        {unit && (
+          <Text variant="strong" tone="onFill" centred>
+            {unit.name}
+          </Text>
+        )}
+        {releaseDate && (
+          <Text variant="caption" tone="onFill" centred>
+            {releaseDate > today ? 'Coming' : 'Released'} {releaseText(releaseDate)}
+          </Text>
+        )}
+      </View>
+      <SongActions song={song} />
+      <Later>{talents.length > 0 && <Singers talents={talents} />}</Later>
+    </>
+  );
+}
 
 export function SongScreen() {
-  return <Screen title="Song" onBack={useGoBack()} />;
+  const id = /** @type {{id?: string} | undefined} */ (useRoute().params)?.id;
+  const goBack = useGoBack();
+  const catalogue = useCatalogue();
+  const song = useMemo(() => catalogue?.songs.find((each) => each.id === id), [catalogue, id]);
+  return (
+    <Screen title="Song" onBack={goBack} action={song && <StarButton songId={song.id} />}>
+      {!catalogue && <ContentPending name="the songs" />}
+      {catalogue && song && (
+        <SongDetails key={id} song={song} credits={catalogue.creditsOf(song)} />
+      )}
+      {catalogue && !song && (
+        <EmptyState
+          icon={Music}
+          title="This song is no longer listed"
+          message="The agency has taken it out of the shop."
+          action={{ label: 'Back to the songs', onPress: goBack }}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,8 +1,11 @@
+import { MONTHS } from '../dateText';
+
 /**
  * @typedef {object} Song
  * @property {string} id
  * @property {string} title
  * @property {string} [reading] The title in kana.
+ * @property {string} searchText The title and its reading, folded once when they are synced.
  * @property {string} [unitId]
  * @property {string[]} talentIds
  * @property {string} [releaseDate]
@@ -10,4 +13,27 @@
  * @property {string} [streamLinkUrl]
  */
 
-export {};
+/** A host with no user name before it, which could pass one site off as another. */
+const HTTPS_LINK = /^https:\/\/[^\s/\\?#@%:][^\s/\\?#@%]*(?:[/?#]\S*)?$/i;
+
+/**
+ * Checked by pattern, because React Native's `URL` accepts almost anything.
+ *
+ * @param {string} [published]
+ * @returns {string | null} The link, if it may be opened or shared.
+ */
+export function safeLink(published = '') {
+  const link = published.replace(/ /g, '%20');
+  return HTTPS_LINK.test(link) ? link.replace(/^https/i, 'https') : null;
+}
+
+/** @param {string} link A safe one. */
+export const hostOf = (link) => link.split(/[/?#]/)[2].toLowerCase();
+
+/** @param {Song} song */
+export const shareText = ({ title, shopUrl }) =>
+  [title, safeLink(shopUrl)].filter(Boolean).join('\n');
+
+/** @param {string} date "5 Mar 2027". By hand, since every row needs one. */
+export const releaseText = (date) =>
+  `${Number(date.slice(8))} ${MONTHS[Number(date.slice(5, 7)) - 1].slice(0, 3)} ${date.slice(0, 4)}`;

@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { sparklePath } from '../../components/sparklePath';
+import { borderOf, radius } from '../../components/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { coverOf } from '../../utils/music/cover';
+
+/** @typedef {ReturnType<typeof coverOf>} Art */
+
+/** @type {(song: {id: string}, credits: import('../../utils/music/catalogue').Credits) => Art} */
+export const artOf = ({ id }, { talents }) =>
+  coverOf(
+    id,
+    talents.map(({ colorHex }) => colorHex),
+  );
+
+export const Cover = memo(
+  /** @param {{art: Art, size: number}} props */
+  function Cover({ art: { ground, bands, sparkle }, size }) {
+    const { hairline } = useTheme();
+    const { x, y, fill } = sparkle;
+    return (
+      <View aria-hidden style={[styles.sleeve, borderOf(hairline), { backgroundColor: ground }]}>
+        <Svg width={size} height={size} viewBox="0 0 100 100">
+          {bands.map((band, index) => (
+            <Path key={index} d={band.path} fill={band.fill} />
+          ))}
+          <Path d={sparklePath(x, y, 15) + sparklePath(x + 16, y - 11, 5)} fill={fill} />
+        </Svg>
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  sleeve: { borderRadius: radius.sm, borderWidth: 1, overflow: 'hidden' },
+});

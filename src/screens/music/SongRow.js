@@ -1,0 +1,61 @@
+import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCardStyle } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { layout, radius, space } from '../../components/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { byline } from '../../utils/music/catalogue';
+import { releaseText } from '../../utils/music/song';
+import { Cover, artOf } from './Cover';
+
+export const SongRow = memo(
+  /**
+   * @param {{
+   *   song: import('../../utils/music/song').Song,
+   *   creditsOf: import('./useSongs').Catalogue['creditsOf'],
+   *   starred: boolean,
+   *   onOpen: (id: string) => void,
+   * }} props
+   */
+  function SongRow({ song, creditsOf, starred, onOpen }) {
+    const { accent } = useTheme();
+    const credits = creditsOf(song);
+    const singers = byline(credits);
+    return (
+      <Touchable
+        testID="song-row"
+        onPress={() => onOpen(song.id)}
+        style={[useCardStyle(), layout.row, styles.row]}
+      >
+        <Cover art={artOf(song, credits)} size={60} />
+        <View style={layout.rest}>
+          <Text variant="strong" numberOfLines={3}>
+            {song.title}
+          </Text>
+          {singers !== '' && (
+            <Text variant="caption" tone="accent" numberOfLines={1}>
+              {singers}
+            </Text>
+          )}
+          {song.releaseDate && (
+            <Text variant="caption" tone="muted">
+              {releaseText(song.releaseDate)}
+            </Text>
+          )}
+        </View>
+        {starred && (
+          <View role="img" aria-label="Starred" style={styles.star}>
+            <Star size={20} color={accent} fill={accent} />
+          </View>
+        )}
+      </Touchable>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  row: { padding: space.sm, marginBottom: space.sm, borderRadius: radius.md },
+  star: { paddingRight: space.sm },
+});

@@ -1,0 +1,30 @@
+import Star from 'lucide-react-native/icons/star';
+import { StyleSheet } from 'react-native';
+import { useCardStyle } from '../../components/Card';
+import { Touchable } from '../../components/Touchable';
+import { layout, radius } from '../../components/tokens';
+import { useAppDispatch } from '../../hooks/useStore';
+import { useTheme } from '../../hooks/useTheme';
+import { fanActions } from '../../services/store/fanSlice';
+import { useStarredIds } from './useSongs';
+
+/** @param {{songId: string}} props */
+export function StarButton({ songId }) {
+  const dispatch = useAppDispatch();
+  const { accent } = useTheme();
+  const starred = useStarredIds().has(songId);
+  return (
+    <Touchable
+      aria-label="Star"
+      selected={starred}
+      onPress={() =>
+        dispatch(fanActions.songStarred({ songId, starred: !starred, now: Date.now() }))
+      }
+      style={[useCardStyle(), layout.centre, styles.button]}
+    >
+      <Star size={22} strokeWidth={2.25} color={accent} fill={starred ? accent : 'none'} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ button: { padding: 0, borderRadius: radius.round } });

@@ -1,0 +1,2 @@
+/** @type {typeof import('./openLink').openLink} The site learns nothing of where the fan came from. */
+export const openLink = async (link) => window.open(link, '_blank', 'noopener,noreferrer');

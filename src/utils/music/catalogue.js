@@ -1,0 +1,68 @@
+import groupBy from 'lodash/groupBy';
+import once from 'lodash/once';
+import { createFinder } from '../search/finder';
+import { readQuery } from '../search/query';
+import { nameText } from '../search/searchText';
+
+/** @import {Roster, Talent, Unit} from '../roster' */
+/** @import {Song} from './song' */
+
+/** @typedef {{unit?: Unit, talents: Talent[]}} Credits */
+
+/**
+ * Undated songs come last, and those of one day keep the editors' order.
+ *
+ * @param {Song[]} songs
+ */
+export function newestFirst(songs) {
+  const byDate = groupBy(songs, ({ releaseDate = '' }) => releaseDate);
+  const dates = Object.keys(byDate).sort().reverse();
+  return dates.flatMap((date) => byDate[date]);
+}
+
+/**
+ * Who sings a song. One that names only a unit is by all of its members.
+ *
+ * @type {(roster: Roster) => (song: Song) => Credits}
+ */
+export function creditsIn({ units, talents }) {
+  const unitsById = new Map(units.map((unit) => [unit.id, unit]));
+  const talentsById = new Map(talents.map((talent) => [talent.id, talent]));
+  const members = groupBy(talents, 'unitId');
+  return ({ unitId = '', talentIds }) => {
+    const unit = unitsById.get(unitId);
+    if (talentIds.length === 0) return { unit, talents: (unit && members[unit.id]) ?? [] };
+    const named = [...new Set(talentIds)].map((id) => talentsById.get(id));
+    return { unit, talents: named.filter((talent) => talent !== undefined) };
+  };
+}
+
+/** @param {Credits} credits The unit, or else the talents. Empty if there is neither. */
+export const byline = ({ unit, talents }) =>
+  unit?.name ?? talents.map(({ name }) => name).join(', ');
+
+/** @type {(songs: Song[], roster: Roster) => string[]} */
+export function searchTexts(songs, roster) {
+  const creditsOf = creditsIn(roster);
+  return songs.map((song) => {
+    const { unit, talents } = creditsOf(song);
+    const names = talents.map(({ name }) => nameText(name));
+    return [song.searchText, unit ? nameText(unit.name) : '', ...names].join('');
+  });
+}
+
+/**
+ * `prepare` does ahead of time what the first search would have to.
+ *
+ * @type {(songs: Song[], roster: Roster) => {prepare: () => unknown, find: (typed: string) => Song[]}}
+ */
+export function createSongSearch(songs, roster) {
+  const prepare = once(() => createFinder(searchTexts(songs, roster)));
+  return {
+    prepare,
+    find(typed) {
+      const query = readQuery(typed);
+      return query ? prepare()(query).map((place) => songs[place]) : songs;
+    },
+  };
+}

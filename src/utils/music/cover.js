@@ -1,0 +1,67 @@
+// A sleeve for each song, on a square of 100: one of a few motifs in its singers' colours.
+import times from 'lodash/times';
+import { BLACK, WHITE, colourFromId, contrast, mix, textOn } from '../colour';
+
+/** @typedef {{bands: string[], x: number, y: number}} Motif Bands are paths, and x and y its focus. */
+
+const INKS = 4;
+
+/** @type {(x: number, y: number, radius: number) => string} */
+const circle = (x, y, radius) =>
+  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+
+/** @type {((shift: number) => Motif)[]} `shift` runs from −12 to 12. */
+const MOTIFS = [
+  function spotlights(shift) {
+    const beam = (/** @type {number} */ left) => `M${50 + shift} 112L${left} -1h30Z`;
+    return { bands: times(4, (n) => beam(n * 52 - 43)), x: 50 - shift, y: 34 };
+  },
+  function ripples(shift) {
+    const [x, y] = [50 + shift * 2, 62];
+    return { bands: times(4, (n) => circle(x, y, 66 - n * 14)), x, y };
+  },
+  function waves(shift) {
+    const wave = (/** @type {number} */ top) =>
+      `M${shift - 14} ${top}q16 -13 32 0t32 0t32 0t32 0V101H-30Z`;
+    return { bands: times(4, (n) => wave(48 + n * 14)), x: 50 + shift * 2, y: 23 };
+  },
+  function ribbons(shift) {
+    const ribbon = (/** @type {number} */ left) => `M${left} 101l102 -102h21l-102 102Z`;
+    return { bands: times(4, (n) => ribbon(n * 20 - 14 + shift)), x: 27, y: 27 };
+  },
+  function equaliser(shift) {
+    const top = (/** @type {number} */ n) => 46 + ((n * 23 + (shift + 12) * 5) % 36);
+    const bar = (/** @type {number} */ n) => `M${9 + n * 22} 101V${top(n)}a8 8 0 0 1 16 0V101Z`;
+    return { bands: times(4, bar), x: 50 + shift * 2, y: 21 };
+  },
+  function balloons(shift) {
+    const bands = [circle(78, 80, 38), circle(14, 88, 26), circle(88, 16, 19), circle(44, 72, 11)];
+    return { bands, x: 34 + shift / 2, y: 31 };
+  },
+];
+
+/**
+ * The same song always gets the same sleeve. Shades fill in for a soloist's missing colours.
+ *
+ * @param {string} id
+ * @param {string[]} singerColours
+ */
+export function coverOf(id, singerColours) {
+  const ownColour = colourFromId(id);
+  const seed = parseInt(ownColour.slice(1), 16) % 9973;
+  const colours = singerColours.length > 0 ? singerColours : [ownColour];
+  const ink = (/** @type {number} */ n) => colours[(seed + n) % colours.length];
+  const isNight = (seed >> 5) % 3 === 0;
+  const ground = isNight ? mix(ink(0), BLACK, 0.68) : ink(0);
+  const shadeTowards = contrast(ground, WHITE) < 1.6 ? BLACK : WHITE;
+  const { bands, x, y } = MOTIFS[seed % MOTIFS.length](((seed >> 3) % 25) - 12);
+  const fills = times(INKS, (n) =>
+    n + 1 < colours.length ? ink(n + 1) : mix(ink(n + 1), shadeTowards, 0.16 + n * 0.15),
+  );
+  return {
+    ground,
+    label: ink(1),
+    bands: bands.map((path, n) => ({ path, fill: fills[n] })),
+    sparkle: { x, y, fill: shadeTowards === WHITE ? WHITE : textOn(ground) },
+  };
+}

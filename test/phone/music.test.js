@@ -1,0 +1,136 @@
+import {
+  button,
+  disk,
+  network,
+  onboard,
+  press,
+  publish,
+  relaunch,
+  screen,
+  settle,
+  type,
+  wait,
+} from './phone';
+import { act, within } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
+import { sampleManifest } from '../support/sampleManifest.mjs';
+import { CAFE, LULLABY, PARADE, SONGS, STRAY } from '../support/sampleSongs.mjs';
+import { connection } from './fakes';
+
+beforeEach(() => {
+  connection.set(true);
+  globalThis.fetch = jest.fn();
+  Linking.openURL.mockReset().mockResolvedValue(true);
+  jest.spyOn(Share, 'share').mockReset().mockResolvedValue({ action: 'dismissedAction' });
+});
+
+// NetInfo's reachability check would use fetch.
+afterEach(() => expect(globalThis.fetch).not.toHaveBeenCalled());
+
+async function openShop(songs = SONGS) {
+  network.publish(sampleManifest({ songs }));
+  await onboard();
+  await press(/^Music/);
+}
+
+async function search(text) {
+  type('Search songs', text);
+  await wait(200);
+}
+
+const open = ({ title }) => press(new RegExp(`^${title}`));
+
+const listed = () =>
+  screen
+    .queryAllByTestId('song-row')
+    .map((row) => SONGS.find(({ title }) => within(row).queryByText(title)));
+
+test('acceptance 7: part of a title finds the song, and Share carries its title and link', async () => {
+  await openShop();
+  expect(listed()).toEqual([LULLABY, PARADE, CAFE, STRAY]);
+  type('Search songs', 'hoshi');
+  expect(listed()).toHaveLength(4);
+  await wait(200);
+  expect(listed()).toEqual([PARADE]);
+  expect(screen.getByTestId('song-row')).toHaveTextContent(`${PARADE.title}Daylight5 Feb 2027`);
+
+  await open(PARADE);
+  await press('Share');
+  const message = `${PARADE.title}\n${PARADE.shopUrl}`;
+  expect(Share.share.mock.calls[0][0]).toEqual({ title: PARADE.title, message });
+  expect(screen.queryByText(/couldn’t|Copied/)).toBeNull();
+  await press('Back');
+  expect(listed()).toEqual([PARADE]);
+});
+
+test('links open only while online, and a failure to open or share is said', async () => {
+  await openShop();
+  await open(CAFE);
+  act(() => connection.set(false));
+  await press('Buy');
+  expect(screen.getByText('Needs a connection')).toBeVisible();
+  act(() => connection.set(true));
+  await settle();
+  expect(screen.queryByText('Needs a connection')).toBeNull();
+  for (const name of ['Preview', 'Buy', 'Stream']) await press(name);
+  expect(Linking.openURL.mock.calls.flat()).toEqual([
+    CAFE.shopUrl,
+    CAFE.shopUrl,
+    CAFE.streamLinkUrl,
+  ]);
+
+  Linking.openURL.mockRejectedValue(new Error('No activity found'));
+  await press('Buy');
+  expect(screen.getByText('The link couldn’t be opened')).toBeVisible();
+  Share.share.mockRejectedValue(new Error('Failed to open share dialog'));
+  await press('Share');
+  expect(screen.getByText('The song couldn’t be shared')).toBeVisible();
+});
+
+test('filters combine with the search, and a star survives a restart', async () => {
+  await openShop();
+  await press('Starred', 'switch');
+  expect(screen.getByText('No starred songs')).toBeVisible();
+  await press('Show all songs');
+  await press('All units');
+  await press('Nightfall');
+  expect(listed()).toEqual([LULLABY, CAFE]);
+  await press('All talents');
+  await press('Ruri');
+  expect(listed()).toEqual([CAFE]);
+  await search('lull');
+  await press('Clear filters');
+  await open(LULLABY);
+  expect(screen.getByText('Coming 1 Apr 2027')).toBeVisible();
+  await press('Star');
+
+  await relaunch();
+  await press(/^Music/);
+  await press('Starred', 'switch');
+  expect(listed()).toEqual([LULLABY]);
+  await open(LULLABY);
+  await press('Star');
+  await press('Back');
+  expect(listed()).toEqual([]);
+});
+
+test('symbols, a bare song with an unsafe link, and its removal each give a sensible screen', async () => {
+  await openShop();
+  await search('☆');
+  expect(listed()).toEqual([PARADE]);
+  await search('.*(');
+  expect(screen.getByText('No songs found')).toBeVisible();
+  await press('Show all songs');
+
+  await open(STRAY);
+  expect(button('Preview')).toBeDisabled();
+  expect(button('Buy')).toBeDisabled();
+  expect(screen.getByText(/no secure shop link/)).toBeVisible();
+  expect(screen.queryByText(/Stream|Released|Sung by/)).toBeNull();
+  await press('Share');
+  expect(Share.share.mock.calls[0][0].message).toBe('Stray');
+
+  await publish({ contentVersion: 2, songs: [] });
+  await press('Back to the songs');
+  expect(screen.getByText('No songs yet')).toBeVisible();
+});
