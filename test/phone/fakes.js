@@ -5,7 +5,7 @@ import { FakeXMLHttpRequest } from '../fakes/network';
 jest.mock('@dr.pogodin/react-native-fs', () => require('../fakes/fs'));
 jest.mock('@react-native-async-storage/async-storage', () => require('../fakes/asyncStorage'));
 jest.mock('@react-native-community/datetimepicker', () => require('../fakes/dateTimePicker'));
-jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () =>
+jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () =>
   require('../fakes/netInfo'),
 );
 jest.mock('react-native-notify-kit', () => require('../fakes/notifyKit'));

@@ -1,6 +1,5 @@
 import {
   button,
-  disk,
   network,
   onboard,
   press,
@@ -11,7 +10,7 @@ import {
   type,
   wait,
 } from './phone';
-import { act, within } from '@testing-library/react-native';
+import { act, fireEvent, within } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import { sampleManifest } from '../support/sampleManifest.mjs';
 import { CAFE, LULLABY, PARADE, SONGS, STRAY } from '../support/sampleSongs.mjs';
@@ -36,6 +35,13 @@ async function openShop(songs = SONGS) {
 async function search(text) {
   type('Search songs', text);
   await wait(200);
+}
+
+/** The sheet's options come before the rows that it covers. */
+async function choose(chip, name) {
+  await press(chip);
+  fireEvent.press(screen.getAllByRole('button', { name })[0]);
+  await settle();
 }
 
 const open = ({ title }) => press(new RegExp(`^${title}`));
@@ -92,11 +98,9 @@ test('filters combine with the search, and a star survives a restart', async () 
   await press('Starred', 'switch');
   expect(screen.getByText('No starred songs')).toBeVisible();
   await press('Show all songs');
-  await press('All units');
-  await press('Nightfall');
+  await choose('All units', 'Nightfall');
   expect(listed()).toEqual([LULLABY, CAFE]);
-  await press('All talents');
-  await press('Ruri');
+  await choose('All talents', 'Ruri');
   expect(listed()).toEqual([CAFE]);
   await search('lull');
   await press('Clear filters');

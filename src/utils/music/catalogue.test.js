@@ -47,6 +47,7 @@ test.each([
 test.each([
   ['Monday', 'moon'],
   ['Colour', 'cool'],
+  ['ホシゾラ', 'zzz'],
   ['サイダー', 'あい'],
   ['フタリ', 'うた'],
   ['カギ', 'かき'],

@@ -1,6 +1,7 @@
 // A sleeve for each song, on a square of 100: one of a few motifs in its singers' colours.
 import times from 'lodash/times';
-import { BLACK, WHITE, colourFromId, contrast, mix, textOn } from '../colour';
+import { BLACK, WHITE, colourFromId, contrast, mix } from '../colour';
+import { AGENCY_COLOUR } from '../palette';
 
 /** @typedef {{bands: string[], x: number, y: number}} Motif Bands are paths, and x and y its focus. */
 
@@ -29,10 +30,9 @@ const MOTIFS = [
     const ribbon = (/** @type {number} */ left) => `M${left} 101l102 -102h21l-102 102Z`;
     return { bands: times(4, (n) => ribbon(n * 20 - 14 + shift)), x: 27, y: 27 };
   },
-  function equaliser(shift) {
-    const top = (/** @type {number} */ n) => 46 + ((n * 23 + (shift + 12) * 5) % 36);
-    const bar = (/** @type {number} */ n) => `M${9 + n * 22} 101V${top(n)}a8 8 0 0 1 16 0V101Z`;
-    return { bands: times(4, bar), x: 50 + shift * 2, y: 21 };
+  function rainbow(shift) {
+    const arc = (/** @type {number} */ size) => circle(shift < 0 ? 0 : 100, 100, size);
+    return { bands: times(4, (n) => arc(88 - n * 18)), x: shift < 0 ? 72 : 22, y: 24 };
   },
   function balloons(shift) {
     const bands = [circle(78, 80, 38), circle(14, 88, 26), circle(88, 16, 19), circle(44, 72, 11)];
@@ -53,7 +53,8 @@ export function coverOf(id, singerColours) {
   const ink = (/** @type {number} */ n) => colours[(seed + n) % colours.length];
   const isNight = (seed >> 5) % 3 === 0;
   const ground = isNight ? mix(ink(0), BLACK, 0.68) : ink(0);
-  const shadeTowards = contrast(ground, WHITE) < 1.6 ? BLACK : WHITE;
+  // Black would turn a pale sleeve muddy.
+  const shadeTowards = contrast(ground, WHITE) < 1.6 ? AGENCY_COLOUR : WHITE;
   const { bands, x, y } = MOTIFS[seed % MOTIFS.length](((seed >> 3) % 25) - 12);
   const fills = times(INKS, (n) =>
     n + 1 < colours.length ? ink(n + 1) : mix(ink(n + 1), shadeTowards, 0.16 + n * 0.15),
@@ -62,6 +63,6 @@ export function coverOf(id, singerColours) {
     ground,
     label: ink(1),
     bands: bands.map((path, n) => ({ path, fill: fills[n] })),
-    sparkle: { x, y, fill: shadeTowards === WHITE ? WHITE : textOn(ground) },
+    sparkle: { x, y, fill: shadeTowards },
   };
 }

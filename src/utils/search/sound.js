@@ -27,7 +27,8 @@ const RESPELLINGS = [
   [/j+/g, 'zy'],
   [/f+/g, 'hu'],
   [/v/g, 'b'],
-  [/([a-z])\1+/g, '$1'],
+  [/([aiueon])\1+/g, '$1'],
+  [/([a-z])\1/g, '$1'],
 ];
 
 /** A small kana takes the place of the vowel before it: ふぁ is "fa", and きゃ is "kya". */
