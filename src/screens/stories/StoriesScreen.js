@@ -1,6 +1,11 @@
 import { Screen } from '../../components/Screen';
 import { useGoBack } from '../../hooks/useGoBack';
+import { StoryList } from './StoryList';
 
 export function StoriesScreen() {
-  return <Screen title="Stories" onBack={useGoBack()} />;
+  return (
+    <Screen title="Stories" onBack={useGoBack()} ownScroll>
+      <StoryList />
+    </Screen>
+  );
 }

@@ -11,7 +11,7 @@ import {
 import { createQueue } from '../../utils/queue';
 
 // Android's backup rules name this folder.
-const FOLDER = `${DocumentDirectoryPath}/content`;
+export const FOLDER = `${DocumentDirectoryPath}/content`;
 const DRAFT = '.draft';
 const SET_ASIDE = '.previous';
 
@@ -21,7 +21,7 @@ const pathOf = (name) => `${FOLDER}/${name}`;
 const makeFolder = () => mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
 
 /** @param {string} path */
-async function removeIfPresent(path) {
+export async function removeIfPresent(path) {
   if (await exists(path)) await unlink(path);
 }
 

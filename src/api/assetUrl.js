@@ -1,0 +1,43 @@
+// React Native's URL class only appends a reference to its base, file name included.
+
+const PARTS = /^(?:([a-z][a-z\d+.-]*):)?(?:\/\/([^/?#]*))?([^?#]*)(\?[^#]*)?/i;
+
+/** @param {string} path Begins with a slash. */
+function withoutDotSegments(path) {
+  /** @type {string[]} */
+  const kept = [];
+  for (const segment of path.split('/').slice(1)) {
+    if (segment === '..') kept.pop();
+    else if (segment !== '.') kept.push(segment);
+  }
+  return `/${kept.join('/')}`;
+}
+
+/** @param {string} text Editors type spaces and kana as they are, or paste them already escaped. */
+function escaped(text) {
+  try {
+    return encodeURI(text).replace(/%25([\da-f]{2})/gi, '%$1');
+  } catch {
+    // Half of a surrogate pair.
+    return null;
+  }
+}
+
+/**
+ * @param {string} reference An `imageUrl` or a `modelUrl`.
+ * @param {string} manifestUrl Absolute.
+ * @returns {string | null} Null unless it is HTTPS, or HTTP like the manifest, and has no password.
+ */
+export function resolveAssetUrl(reference, manifestUrl) {
+  const [, baseScheme, baseHost, basePath] = PARTS.exec(manifestUrl) ?? [];
+  const [, ownScheme, ownHost, path, query = ''] =
+    PARTS.exec(reference.trim().replace(/\\/g, '/')) ?? [];
+  const scheme = (ownScheme ?? baseScheme)?.toLowerCase();
+  const host = ownScheme ? ownHost : (ownHost ?? baseHost);
+  const isAllowed = scheme === 'https' || (scheme === 'http' && /^http$/i.test(baseScheme));
+  if (!isAllowed || !host || !path || !/^[\w.:[\]-]+$/.test(host)) return null;
+
+  const fullPath = path.startsWith('/') ? path : basePath.replace(/[^/]*$/, '') + path;
+  const rest = escaped(withoutDotSegments(fullPath) + query);
+  return rest && `${scheme}://${host.toLowerCase()}${rest}`;
+}

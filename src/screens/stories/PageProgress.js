@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { layout, radius, space } from '../../components/tokens';
+import { useTheme } from '../../hooks/useTheme';
+
+/** @param {{page: number, count: number}} props */
+export function PageProgress({ page, count }) {
+  const { onFill } = useTheme();
+  return (
+    <View style={layout.row}>
+      <View style={[layout.rest, styles.track, { backgroundColor: `${onFill}33` }]}>
+        <View
+          style={[styles.track, { width: `${(100 * page) / count}%`, backgroundColor: onFill }]}
+        />
+      </View>
+      <Text
+        role="status"
+        variant="label"
+        tone="onFill"
+        maxFontSizeMultiplier={1.6}
+        style={styles.count}
+      >
+        {`Page ${page} of ${count}`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: space.xs, borderRadius: radius.round },
+  count: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+});

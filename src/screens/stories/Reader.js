@@ -1,0 +1,97 @@
+import clamp from 'lodash/clamp';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { TapShield } from '../../components/TapShield';
+import { Text } from '../../components/Text';
+import { layout, space } from '../../components/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppDispatch } from '../../hooks/useStore';
+import { onArrowKeys } from '../../services/platform/arrowKeys';
+import { fanActions } from '../../services/store/fanSlice';
+import { nextUnread, publishedStories } from '../../utils/stories/list';
+import { PageProgress } from './PageProgress';
+import { Stage } from './Stage';
+
+/**
+ * @param {{
+ *   story: import('../../utils/stories/story').ListedStory,
+ *   cast: import('../../utils/roster').Talent[],
+ *   script: import('../../utils/stories/script').Line[],
+ *   library: ReturnType<typeof import('./useLibrary').useLibrary>,
+ *   onOpen: (id: string) => void,
+ *   onClose: () => void,
+ * }} props
+ */
+export function Reader({ story, cast, script, library, onOpen, onClose }) {
+  const dispatch = useAppDispatch();
+  const { bottom } = useSafeAreaInsets();
+  const { stories, today, readIds } = library;
+  const [wanted, setWanted] = useState(0);
+  const last = script.length - 1;
+  // A sync may shorten the story while it is open.
+  const index = Math.min(wanted, last);
+  const isEnd = index === last;
+  const { speaker, text = 'A picture' } = script[index];
+
+  useAnnouncement(speaker ? `${speaker.name}: ${text}` : text);
+
+  useEffect(() => {
+    if (isEnd) dispatch(fanActions.storyFinished({ storyId: story.id, now: Date.now() }));
+  }, [dispatch, isEnd, story.id]);
+
+  useEffect(
+    () => onArrowKeys((step) => setWanted((page) => clamp(Math.min(page, last) + step, 0, last))),
+    [last],
+  );
+
+  const next = useMemo(
+    () => isEnd && stories && nextUnread(publishedStories(stories, today), story.id, readIds),
+    [isEnd, stories, today, story.id, readIds],
+  );
+  const wayOn = next
+    ? { label: 'Next story', onPress: () => onOpen(next.id) }
+    : { label: 'All stories', onPress: onClose };
+  const forward = isEnd ? wayOn : { label: 'Next page', onPress: () => setWanted(index + 1) };
+
+  return (
+    <Screen ownScroll>
+      <View style={[layout.row, layout.gutter, styles.bar]}>
+        <Button label="Back" icon={ArrowLeft} iconOnly look="raised" onPress={onClose} />
+        <View style={[layout.rest, layout.tight]}>
+          <Text
+            variant="heading"
+            tone="onFill"
+            level={1}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.6}
+          >
+            {story.title}
+          </Text>
+          <PageProgress page={index + 1} count={script.length} />
+        </View>
+      </View>
+      <Stage seed={story.id} cast={cast} script={script} index={index} onIndex={setWanted} />
+      <View style={[layout.row, layout.gutter, styles.bar, { marginBottom: bottom }]}>
+        <Button
+          label="Previous page"
+          icon={ChevronLeft}
+          iconOnly
+          look="raised"
+          disabled={index === 0}
+          onPress={() => setWanted(index - 1)}
+        />
+        <View style={layout.rest}>
+          <Button look="raised" {...forward} />
+          <TapShield view={String(isEnd)} fromStart={isEnd} />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { paddingVertical: space.md } });

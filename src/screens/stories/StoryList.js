@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { memo, useCallback, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CastFilter } from '../../components/CastFilter';
+import { Chip } from '../../components/Chip';
+import { ContentPending } from '../../components/ContentPending';
+import { EmptyState } from '../../components/EmptyState';
+import { layout, space } from '../../components/tokens';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
+import { usePart } from '../../hooks/useContent';
+import { ARRIVALS } from '../../services/content/partNames';
+import { castTest } from '../../utils/cast';
+import { publishedStories } from '../../utils/stories/list';
+import { StoryRow } from './StoryRow';
+import { useLibrary } from './useLibrary';
+
+/** @import {Arrivals} from '../../utils/stories/arrivals' */
+
+/** @type {import('../../utils/cast').CastChoice & {originalsOnly?: boolean}} */
+const NO_FILTER = {};
+
+/** Memoised, since it stays mounted under an open story. */
+export const StoryList = memo(function StoryList() {
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const { stories, roster, today, talentsById, readIds } = useLibrary();
+  const arrivals = /** @type {Arrivals | undefined} */ (usePart(ARRIVALS));
+  const [filter, setFilter] = useState(NO_FILTER);
+  const { originalsOnly = false } = filter;
+  const isPainted = useAfterPaint(true, false);
+  const applied = useAfterPaint(filter);
+
+  const published = useMemo(() => stories && publishedStories(stories, today), [stories, today]);
+  const shown = useMemo(
+    () =>
+      roster &&
+      published
+        ?.filter(castTest(roster, applied))
+        .filter(({ original }) => original || !applied.originalsOnly),
+    [published, roster, applied],
+  );
+  const arrivedToday = useMemo(() => new Set(arrivals?.[today]), [arrivals, today]);
+  const open = useCallback(
+    (/** @type {string} */ id) => navigation.navigate('Story', { id }),
+    [navigation],
+  );
+
+  if (!isPainted || !roster || !published?.length) {
+    return (
+      <View style={layout.gutter}>
+        {published?.length === 0 ? (
+          <EmptyState
+            icon={BookOpen}
+            title="No stories yet"
+            message="They will appear here as the agency publishes them."
+          />
+        ) : (
+          <ContentPending name="the stories" />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      data={shown}
+      keyExtractor={({ id }) => id}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      contentContainerStyle={[layout.gutter, { paddingBottom: bottom + space.lg }]}
+      ListHeaderComponent={
+        <View style={[layout.wrap, styles.filters]}>
+          <CastFilter
+            roster={roster}
+            items={published}
+            value={filter}
+            onChange={(choice) => setFilter({ ...choice, originalsOnly })}
+          />
+          <Chip
+            icon={Sparkles}
+            label="App originals"
+            active={originalsOnly}
+            onPress={() => setFilter({ ...filter, originalsOnly: !originalsOnly })}
+          />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title="No stories match"
+          message="Try another unit or talent, or show every story."
+          action={{ label: 'Clear filters', onPress: () => setFilter(NO_FILTER) }}
+        />
+      }
+      renderItem={({ item }) => (
+        <StoryRow
+          story={item}
+          talentsById={talentsById}
+          isRead={readIds.has(item.id)}
+          isNew={arrivedToday.has(item.id) && !readIds.has(item.id)}
+          onOpen={open}
+        />
+      )}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ filters: { marginBottom: space.md } });

@@ -1,0 +1,101 @@
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCardStyle } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { borderOf, layout, radius, space } from '../../components/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { MONTHS } from '../../utils/dateText';
+import { plural } from '../../utils/plural';
+import { castOf } from '../../utils/stories/script';
+import { Cover, coloursOf, hallColour } from './CastArt';
+
+/** @import {ListedStory} from '../../utils/stories/story' */
+
+/** @param {string} date "5 Mar 2027" */
+const dayText = (date) =>
+  `${Number(date.slice(8))} ${MONTHS[Number(date.slice(5, 7)) - 1].slice(0, 3)} ${date.slice(0, 4)}`;
+
+/** @param {ListedStory} story */
+const detailsOf = ({ publishedAt, pageCount }) =>
+  [publishedAt && dayText(publishedAt), pageCount ? plural(pageCount, 'page') : 'No pages yet']
+    .filter(Boolean)
+    .join(' · ');
+
+/** @param {{label: string, solid?: boolean}} props */
+function Tag({ label, solid }) {
+  const { fill, well, hairline } = useTheme();
+  return (
+    <View style={[styles.tag, borderOf(hairline), { backgroundColor: solid ? fill : well }]}>
+      <Text variant="label" tone={solid ? 'onFill' : 'accent'}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export const StoryRow = memo(
+  /**
+   * @param {{
+   *   story: ListedStory,
+   *   talentsById: Map<string, import('../../utils/roster').Talent>,
+   *   isRead: boolean,
+   *   isNew: boolean,
+   *   onOpen: (id: string) => void,
+   * }} props
+   */
+  function StoryRow({ story, talentsById, isRead, isNew, onOpen }) {
+    const { fill, accent, muted } = useTheme();
+    const cast = castOf(story, talentsById);
+    const colours = coloursOf(cast, fill);
+    return (
+      <Touchable
+        testID="story-row"
+        onPress={() => onOpen(story.id)}
+        style={[useCardStyle(), styles.row]}
+      >
+        <View style={[styles.cover, { backgroundColor: hallColour(colours) }]}>
+          <Cover colours={colours} seed={story.id} />
+        </View>
+        <View style={[layout.rest, styles.words]}>
+          <Text variant="strong" numberOfLines={3}>
+            {story.title}
+          </Text>
+          {cast.length > 0 && (
+            <Text variant="caption" numberOfLines={1}>
+              {cast.map(({ name }) => name).join(', ')}
+            </Text>
+          )}
+          <Text variant="caption" tone="muted">
+            {detailsOf(story)}
+          </Text>
+          {(isNew || story.original) && (
+            <View style={styles.tags}>
+              {isNew && <Tag label="New" solid />}
+              {story.original && <Tag label="App original" />}
+            </View>
+          )}
+        </View>
+        <View role="img" aria-label={isRead ? 'Read' : 'Unread'} style={styles.mark}>
+          {isRead ? (
+            <Icon glyph={Check} size={16} color={muted} />
+          ) : (
+            <View style={[styles.dot, { backgroundColor: accent }]} />
+          )}
+        </View>
+      </Touchable>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', padding: space.sm, marginBottom: space.sm, borderRadius: radius.md },
+  cover: { width: 88, minHeight: 96, borderRadius: radius.sm, overflow: 'hidden' },
+  words: { justifyContent: 'center', gap: 2, paddingVertical: space.xs },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 },
+  tag: { maxWidth: '100%', paddingHorizontal: space.sm, borderRadius: radius.sm, borderWidth: 1 },
+  mark: { width: 16, alignSelf: 'center', alignItems: 'center', marginRight: space.xs },
+  dot: { width: 12, height: 12, borderRadius: radius.round },
+});

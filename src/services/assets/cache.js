@@ -1,0 +1,88 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { resolveAssetUrl } from '../../api/assetUrl';
+import { downloadAsset } from './download';
+import { MEGABYTE } from './kinds';
+import { createLedger } from './ledger';
+
+/** @import {AssetFiles, Platform} from '../platform/types' */
+
+/**
+ * @typedef {object} AssetRequest
+ * @property {import('./kinds').AssetKind} kind
+ * @property {number} contentVersion A copy cached under another version is checked again.
+ * @property {(fraction: number) => void} [onProgress]
+ * @property {(uri: string) => void} [onReplaced] Editors changed the file that was just given.
+ */
+
+/**
+ * @param {Pick<Platform, 'files' | 'tabs' | 'contentSource'>} platform
+ * @param {AssetFiles} assetFiles
+ */
+export function createAssetCache(platform, assetFiles, maxBytes = 150 * MEGABYTE) {
+  const ledger = createLedger(platform, assetFiles, maxBytes);
+  const manifestUrl = assetFiles.absolute(platform.contentSource.manifestUrl);
+  /** @type {Map<string, {uri: Promise<string>, requests: AssetRequest[]}>} */
+  const underway = new Map();
+
+  /** @type {(url: string, requests: AssetRequest[], knownEtag?: string | null) => Promise<string>} */
+  async function fetchAndStore(url, requests, knownEtag) {
+    const [{ kind, contentVersion }] = requests;
+    const download = await downloadAsset(assetFiles, {
+      url,
+      kind,
+      knownEtag,
+      onProgress: (fraction) => requests.forEach(({ onProgress }) => onProgress?.(fraction)),
+    });
+    let uri;
+    if (download) {
+      const { draft, extension } = download;
+      // A new name each time, since phones keep decoded pictures by their address.
+      const name = `${nanoid()}.${extension}`;
+      const entry = { url, name, size: draft.size, etag: draft.etag, contentVersion };
+      uri = await ledger.add(entry, draft).finally(draft.discard);
+    } else {
+      uri = (await ledger.use(url, { contentVersion }))?.uri;
+    }
+    if (!uri) throw new Error('The file could not be stored.');
+    return uri;
+  }
+
+  /** @type {(url: string, request: AssetRequest, knownEtag?: string | null) => Promise<string>} */
+  function shareDownload(url, request, knownEtag) {
+    const running = underway.get(url);
+    running?.requests.push(request);
+    if (running) return running.uri;
+    const requests = [request];
+    const uri = fetchAndStore(url, requests, knownEtag).finally(() => underway.delete(url));
+    underway.set(url, { uri, requests });
+    return uri;
+  }
+
+  return {
+    /**
+     * @param {string} reference As the manifest gives it.
+     * @param {AssetRequest} request
+     * @returns {Promise<string>} The address of a local copy. A failure is not remembered.
+     */
+    async get(reference, request) {
+      const url = resolveAssetUrl(reference, manifestUrl);
+      if (!url) throw new Error('The address is not one that the app may fetch.');
+      const cached = await ledger.use(url);
+      if (!cached) return shareDownload(url, request);
+      if (cached.contentVersion !== request.contentVersion) {
+        shareDownload(url, request, cached.etag).then(
+          (uri) => uri !== cached.uri && request.onReplaced?.(uri),
+          // The copy in hand stays, and is checked again at its next use.
+          () => {},
+        );
+      }
+      return cached.uri;
+    },
+
+    /** @param {string} reference One whose file turned out not to decode. Never rejects. */
+    async drop(reference) {
+      const url = resolveAssetUrl(reference, manifestUrl);
+      if (url) await ledger.drop(url).catch(() => {});
+    },
+  };
+}

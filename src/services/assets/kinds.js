@@ -1,0 +1,24 @@
+/**
+ * @typedef {object} AssetKind
+ * @property {number} maxBytes
+ * @property {(file: {head: string, tail: string, size: number}) => string | null} extensionOf
+ *   Judges a file by its first and last bytes, one character each. Null refuses it.
+ */
+
+export const MEGABYTE = 1024 * 1024;
+
+/** @param {string} bytes */
+const littleEndian = (bytes) =>
+  [...bytes].reduceRight((value, byte) => value * 256 + byte.charCodeAt(0), 0);
+
+/** @type {AssetKind} The formats that phones and browsers all draw, each with its ending. */
+export const PICTURE = {
+  maxBytes: 10 * MEGABYTE,
+  extensionOf({ head, tail, size }) {
+    if (head.startsWith('\x89PNG') && tail.includes('IEND')) return 'png';
+    if (head.startsWith('\xff\xd8\xff') && tail.includes('\xff\xd9')) return 'jpg';
+    if (head.startsWith('GIF8') && tail.endsWith(';')) return 'gif';
+    const isWebp = head.startsWith('RIFF') && head.startsWith('WEBP', 8);
+    return isWebp && size >= 8 + littleEndian(head.slice(4, 8)) ? 'webp' : null;
+  },
+};
