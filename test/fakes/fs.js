@@ -1,5 +1,6 @@
 import { posix } from 'node:path';
 import { Platform } from 'react-native';
+import { requestAsset } from './network';
 
 export const DocumentDirectoryPath = '/app/documents';
 export const CachesDirectoryPath = '/app/caches';
@@ -11,6 +12,7 @@ const fresh = () => ({
   failsReads: false,
   failsWrites: false,
   changesLeft: Infinity,
+  jobs: [],
 });
 const state = (globalThis.fakeFs ??= fresh());
 
@@ -69,6 +71,52 @@ export async function unlink(path) {
       if (each === path || each.startsWith(`${path}/`)) entries.delete(each);
     }
   }
+}
+
+export async function stat(path) {
+  if (!state.files.has(path)) throw failure('ENOENT', path);
+  return { path, size: state.files.get(path).length };
+}
+
+export async function read(path, length, position, encoding) {
+  const bytes = Buffer.from(await readFile(path, 'base64'), 'base64');
+  if (Platform.OS === 'android' && position >= bytes.length) throw failure('EUNSPECIFIED', path);
+  return bytes.subarray(position, position + length).toString(encoding);
+}
+
+/**
+ * Resolves on any status. Android writes as it goes and leaves what it wrote. iOS writes at the
+ * end, resolves even if that fails, and never settles once a download is broken or stopped.
+ */
+export function downloadFile({ fromUrl, toFile, headers, begin, progress, resumable }) {
+  const job = { stopped: false };
+  const jobId = state.jobs.push(job);
+  const never = new Promise(() => {});
+  const isIos = Platform.OS === 'ios';
+
+  async function run() {
+    const reply = await requestAsset(fromUrl, headers);
+    if (!reply) throw failure('EUNSPECIFIED', fromUrl);
+    const { status: statusCode, body, length: contentLength, etag, ending } = reply;
+    const result = { jobId, statusCode, headers: { [isIos ? 'Etag' : 'ETag']: etag } };
+    await begin?.({ ...result, contentLength });
+    if (statusCode >= 300) return { ...result, bytesWritten: 0 };
+    if (!isIos) await writeFile(toFile, body);
+    if (!job.stopped) await progress?.({ jobId, contentLength, bytesWritten: body.length });
+    if (ending === 'silence' && !job.stopped) return never;
+    if (job.stopped || ending === 'broken') {
+      if (!isIos) throw failure('EUNSPECIFIED', fromUrl);
+      resumable?.({ jobId });
+      return never;
+    }
+    if (isIos) await writeFile(toFile, body).catch(() => state.files.delete(toFile));
+    return { ...result, bytesWritten: body.length };
+  }
+  return { jobId, promise: run() };
+}
+
+export function stopDownload(jobId) {
+  if (state.jobs[jobId - 1]) state.jobs[jobId - 1].stopped = true;
 }
 
 export const control = {

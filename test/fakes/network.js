@@ -4,8 +4,14 @@ import { createHash } from 'node:crypto';
 const MANIFEST_URL = 'http://localhost:4173/content/manifest.json';
 const ALLOWED_HEADERS = ['accept', 'cache-control', 'if-none-match'];
 
-const fresh = () => ({ reply: 'offline', requests: [], faults: [] });
-let state = fresh();
+const fresh = () => ({
+  reply: 'offline',
+  requests: [],
+  faults: [],
+  assets: new Map(),
+  downloads: [],
+});
+const state = (globalThis.fakeNetwork ??= fresh());
 
 function answer(headers) {
   const { status = 200, body, length = body.length } = state.reply;
@@ -66,12 +72,34 @@ export class FakeXMLHttpRequest {
   }
 }
 
+/**
+ * The bucket's side of a file download. Null when offline.
+ *
+ * @returns {{status: number, body: Buffer, length: number, etag: string, ending: string} | null}
+ */
+export function requestAsset(url, headers = {}) {
+  state.downloads.push(url);
+  if (Object.values(headers).some(Boolean)) state.faults.push({ url, headers });
+  if (state.reply === 'offline') return null;
+  const asset = state.assets.get(url) ?? { status: 403, body: '<Error>AccessDenied</Error>' };
+  const body = Buffer.from(asset.body);
+  const etag = `"${createHash('md5').update(body).digest('hex')}"`;
+  return { status: 200, length: body.length, ending: 'whole', etag, ...asset, body };
+}
+
 export const control = {
-  reset: () => void (state = fresh()),
+  reset: () => void Object.assign(state, fresh()),
   publish: (manifest) => void (state.reply = { body: JSON.stringify(manifest) }),
   /** 'offline', 'hang', or `{status, body, length}`. A body short of its length never ends. */
   replyWith: (reply) => void (state.reply = reply),
+  /**
+   * A file beside the manifest: `{body, status, length, ending}`. A length of -1 is unknown. After
+   * the body, the ending is 'whole', 'broken' or 'silence'.
+   */
+  host: (path, asset) => void state.assets.set(new URL(path, MANIFEST_URL).href, asset),
+  /** The file name in each request for an asset. */
+  downloads: () => state.downloads.map((url) => url.split('/').at(-1)),
   requests: () => state.requests,
-  /** Requests that were anything but a bare GET of the manifest. */
+  /** Requests that were anything but a bare GET of the manifest or an asset. */
   faults: () => state.faults,
 };

@@ -8,11 +8,13 @@ import { WHITE, mix } from '../../utils/colour';
 
 const MOST_LIGHTS = 5;
 
-const NIGHT = '#1B1433';
+const NIGHT = '#1C1250';
+/** Warm colours would turn brown against the night without it. */
+const HAZE = '#C060FF';
 const HANDLE = '#D9D4E8';
 
 /** @param {string[]} colours */
-export const hallColour = ([first]) => mix(NIGHT, first, 0.3);
+export const hallColour = ([first]) => mix(NIGHT, first, 0.16);
 
 /** @type {(seed: string) => (index: number) => [number, number]} Spreads points evenly over 100 × 100. */
 function scatter(seed) {
@@ -37,8 +39,8 @@ function Glows({ colours, seed, count, scale }) {
           cx={point(index)[0]}
           cy={point(index)[1]}
           r={(42 - (index % 3) * 11) * scale}
-          fill={colours[index % colours.length]}
-          fillOpacity={0.12 + 0.26 * scale}
+          fill={mix(colours[index % colours.length], HAZE, 0.4)}
+          fillOpacity={0.1 + 0.3 * scale}
         />
       ))}
       <Path d={sparkles.join('')} fill={WHITE} fillOpacity={0.75} />
@@ -48,7 +50,7 @@ function Glows({ colours, seed, count, scale }) {
 
 /** @param {{colours: string[], raised?: number}} props The others dim while one is `raised`. */
 function Penlights({ colours, raised = -1 }) {
-  const spread = Math.min(26, 68 / colours.length);
+  const spread = Math.min(24, 62 / colours.length);
   return colours.map((colour, index) => {
     const angle = colours.length === 1 ? 14 : (index - (colours.length - 1) / 2) * spread;
     const lift = index === raised ? -8 : 0;

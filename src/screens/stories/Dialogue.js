@@ -31,7 +31,7 @@ export const Dialogue = memo(
     const { card, hairline } = useTheme();
     if (!text && !isEnd) return null;
     return (
-      <View style={[styles.page, !text && styles.wordless]}>
+      <View style={[styles.page, !speaker && styles.noPlate, !text && styles.wordless]}>
         {speaker && text && <NamePlate speaker={speaker} />}
         <View style={[styles.box, borderOf(hairline), { backgroundColor: card }]}>
           <ScrollView
@@ -63,9 +63,11 @@ const styles = StyleSheet.create({
     left: space.sm,
     right: space.sm,
     bottom: space.sm,
-    minHeight: '33%',
+    minHeight: '27%',
     maxHeight: '78%',
   },
+  // Keeps the box as tall as one under a name plate.
+  noPlate: { paddingTop: space.lg + 2 },
   wordless: { minHeight: 0 },
   plate: {
     zIndex: 1,

@@ -62,7 +62,7 @@ export const Picture = memo(
 );
 
 const styles = StyleSheet.create({
-  aboveDialogue: { position: 'absolute', top: 0, left: 0, width: '100%', height: '66%' },
+  aboveDialogue: { position: 'absolute', top: 0, left: 0, width: '100%', height: '74%' },
   waiting: { opacity: 0 },
   // Oversized, because a blur fades out at its edges.
   blurred: { position: 'absolute', top: '-10%', left: '-10%', width: '120%', height: '120%' },

@@ -92,7 +92,13 @@ export const StoryRow = memo(
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', padding: space.sm, marginBottom: space.sm, borderRadius: radius.md },
-  cover: { width: 88, minHeight: 96, borderRadius: radius.sm, overflow: 'hidden' },
+  cover: {
+    width: 88,
+    height: 96,
+    alignSelf: 'center',
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+  },
   words: { justifyContent: 'center', gap: 2, paddingVertical: space.xs },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 },
   tag: { maxWidth: '100%', paddingHorizontal: space.sm, borderRadius: radius.sm, borderWidth: 1 },

@@ -54,7 +54,7 @@ function OpenStory({ id, onOpen }) {
 export function StoryScreen() {
   /** @type {NavigationProp<ReactNavigation.RootParamList, 'Story'>} */
   const navigation = useNavigation();
-  /** @type {RouteProp<ReactNavigation.RootParamList, 'Story'>} */
+  /** @type {RouteProp<Pick<ReactNavigation.RootParamList, 'Story'>>} */
   const { params } = useRoute();
   return (
     <OpenStory key={params?.id} id={params?.id} onOpen={(id) => navigation.setParams({ id })} />

@@ -12,6 +12,8 @@ import { createLedger } from './ledger';
  * @property {number} contentVersion A copy cached under another version is checked again.
  * @property {(fraction: number) => void} [onProgress]
  * @property {(uri: string) => void} [onReplaced] Editors changed the file that was just given.
+ *
+ * @typedef {{requests: AssetRequest[], fraction: number}} Job One download, and who waits for it.
  */
 
 /**
@@ -21,17 +23,20 @@ import { createLedger } from './ledger';
 export function createAssetCache(platform, assetFiles, maxBytes = 150 * MEGABYTE) {
   const ledger = createLedger(platform, assetFiles, maxBytes);
   const manifestUrl = assetFiles.absolute(platform.contentSource.manifestUrl);
-  /** @type {Map<string, {uri: Promise<string>, requests: AssetRequest[]}>} */
+  /** @type {Map<string, {uri: Promise<string>, job: Job}>} */
   const underway = new Map();
 
-  /** @type {(url: string, requests: AssetRequest[], knownEtag?: string | null) => Promise<string>} */
-  async function fetchAndStore(url, requests, knownEtag) {
-    const [{ kind, contentVersion }] = requests;
+  /** @type {(url: string, job: Job, knownEtag?: string | null) => Promise<string>} */
+  async function fetchAndStore(url, job, knownEtag) {
+    const [{ kind, contentVersion }] = job.requests;
     const download = await downloadAsset(assetFiles, {
       url,
       kind,
       knownEtag,
-      onProgress: (fraction) => requests.forEach(({ onProgress }) => onProgress?.(fraction)),
+      onProgress(fraction) {
+        job.fraction = fraction;
+        job.requests.forEach(({ onProgress }) => onProgress?.(fraction));
+      },
     });
     let uri;
     if (download) {
@@ -50,11 +55,14 @@ export function createAssetCache(platform, assetFiles, maxBytes = 150 * MEGABYTE
   /** @type {(url: string, request: AssetRequest, knownEtag?: string | null) => Promise<string>} */
   function shareDownload(url, request, knownEtag) {
     const running = underway.get(url);
-    running?.requests.push(request);
-    if (running) return running.uri;
-    const requests = [request];
-    const uri = fetchAndStore(url, requests, knownEtag).finally(() => underway.delete(url));
-    underway.set(url, { uri, requests });
+    if (running) {
+      running.job.requests.push(request);
+      request.onProgress?.(running.job.fraction);
+      return running.uri;
+    }
+    const job = { requests: [request], fraction: 0 };
+    const uri = fetchAndStore(url, job, knownEtag).finally(() => underway.delete(url));
+    underway.set(url, { uri, job });
     return uri;
   }
 

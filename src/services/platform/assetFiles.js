@@ -57,6 +57,8 @@ const transfer = (fromUrl, toFile, { signal, onHeaders, onBytes }) =>
     signal.addEventListener('abort', () => {
       stopDownload(jobId);
       reject(new Error('The download was stopped.'));
+      // Android goes on writing for a moment.
+      promise.finally(() => removeIfPresent(toFile)).catch(() => {});
     });
   });
 

@@ -1,0 +1,36 @@
+import { resolveAssetUrl } from './assetUrl';
+
+const MANIFEST = 'https://cdn.example/content/manifest.json?v=1';
+
+test.each([
+  'a.png',
+  './stories/a.png',
+  '../../../a.png',
+  '/a.png',
+  '//other.example/a.png',
+  'HTTPS://Other.example:8443/x/../a.png?size=2',
+  ' 星 空.png ',
+  'already%20escaped.png',
+  'stories\\a.png',
+])('%s resolves as it would in a browser', (reference) => {
+  expect(resolveAssetUrl(reference, MANIFEST)).toBe(new URL(reference, MANIFEST).href);
+});
+
+test.each([
+  'http://cdn.example/a.png',
+  'javascript:alert(1)',
+  'file:///a.png',
+  'data:image/png;base64,AAAA',
+  'https:a.png',
+  'https://name:password@cdn.example/a.png',
+  '#top',
+  '\ud800.png',
+])('%j is refused', (reference) => {
+  expect(resolveAssetUrl(reference, MANIFEST)).toBeNull();
+});
+
+test('a manifest served over plain HTTP may use it too', () => {
+  expect(resolveAssetUrl('100%.png#top', 'http://localhost:4173/content/manifest.json')).toBe(
+    'http://localhost:4173/content/100%25.png',
+  );
+});

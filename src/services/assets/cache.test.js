@@ -1,0 +1,146 @@
+import { installBrowserFiles } from '../../../test/fakes/browserFiles';
+import { control as disk, unlink } from '../../../test/fakes/fs';
+import { control as network } from '../../../test/fakes/network';
+import { LOGIN_PAGE, png } from '../../../test/support/sampleStories.mjs';
+import { PICTURE } from './kinds';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('../../../test/fakes/fs'));
+
+const SMALL = { ...PICTURE, maxBytes: 200 };
+
+describe.each(['ios', 'android', 'web'])('the asset cache on %s', (os) => {
+  let assets, inBrowser;
+
+  function launch(maxBytes) {
+    jest.resetModules();
+    require('react-native').Platform.OS = os;
+    const { assetFiles } = require(
+      os === 'web' ? '../platform/assetFiles.web' : '../platform/assetFiles',
+    );
+    const platform = {
+      ...require('../platform/files'),
+      ...require('../platform/tabs'),
+      ...require('../platform/contentSource'),
+    };
+    assets = require('./cache').createAssetCache(platform, assetFiles, maxBytes);
+  }
+
+  const get = (name, request) => assets.get(name, { kind: SMALL, contentVersion: 1, ...request });
+  const onDisk = () => Object.keys(disk.files()).filter((path) => !path.endsWith('assets.json'));
+  const storedCount = () => onDisk().length + inBrowser.size;
+  const goOffline = () => network.replyWith('offline');
+  const finishWork = async () => {
+    for (let round = 0; round < 20; round++) await new Promise(setImmediate);
+  };
+
+  beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+    disk.reset();
+    network.reset();
+    network.publish({});
+    ['a', 'b', 'c'].forEach((name) => network.host(name, { body: png() }));
+    inBrowser = installBrowserFiles();
+    launch();
+  });
+
+  afterEach(() => expect(network.faults()).toEqual([]));
+
+  test('requests share one download and its progress, and the file is there offline', async () => {
+    const onProgress = jest.fn();
+    const [first, second] = await Promise.all([get('a'), get('./a', { onProgress })]);
+    expect(first).toBe(second);
+    expect(onProgress).toHaveBeenLastCalledWith(1);
+    goOffline();
+    launch();
+    expect(await get('a')).toMatch(os === 'web' ? /^blob:/ : /^file:.*\/content\/.*\.png$/);
+    expect(network.downloads()).toEqual(['a']);
+    if (os === 'ios') expect(onDisk().map(disk.isExcludedFromBackup)).toEqual([true]);
+  });
+
+  test.each([
+    ['a 403', { status: 403, body: png() }],
+    ['a 404', { status: 404, body: png() }],
+    ['partial content', { status: 206, body: png() }],
+    ['a Wi-Fi login page', { body: LOGIN_PAGE }],
+    ['an empty file', { body: '' }],
+    ['a broken connection', { body: png().subarray(0, 40), ending: 'broken' }],
+    ['a body short of its length', { body: png(), length: 150 }],
+    ['a cut-off file of unknown length', { body: png().subarray(0, 40), length: -1 }],
+    ['an oversized file', { body: png(250), ending: 'silence' }],
+    ['an oversized file of unknown length', { body: png(250), length: -1, ending: 'silence' }],
+  ])('%s is not cached, and the next request tries again', async (_fault, reply) => {
+    network.host('a', reply);
+    await expect(get('a')).rejects.toBeDefined();
+    await finishWork();
+    launch();
+    expect(storedCount()).toBe(0);
+    network.host('a', { body: png() });
+    await get('a');
+    expect(storedCount()).toBe(1);
+  });
+
+  test('a download that never settles is given up, and holds no other back', async () => {
+    network.host('a', { body: png().subarray(0, 40), length: 69, ending: 'silence' });
+    const outcome = get('a').catch(() => 'failed');
+    await get('b');
+    await jest.advanceTimersByTimeAsync(15_000);
+    expect([await outcome, storedCount()]).toEqual(['failed', 1]);
+  });
+
+  test('the least recently used file makes room', async () => {
+    launch(png().length * 2);
+    for (const name of ['a', 'b', 'a', 'c']) await get(name);
+    goOffline();
+    const outcomes = await Promise.allSettled([get('a'), get('b'), get('c')]);
+    expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+    expect(storedCount()).toBe(2);
+  });
+
+  test('a replaced file is refreshed after a new version, and not lost while offline', async () => {
+    const old = await get('a');
+    const request = { contentVersion: 2, onReplaced: jest.fn() };
+    network.host('a', { body: png(2) });
+    goOffline();
+    expect(await get('a', request)).toBe(old);
+    await finishWork();
+    network.publish({});
+    expect(await get('a', request)).toBe(old);
+    await finishWork();
+    const fresh = await get('a', request);
+    expect(fresh).not.toBe(old);
+    expect(request.onReplaced.mock.calls).toEqual([[fresh]]);
+    expect(storedCount()).toBe(1);
+  });
+
+  test('an unchanged file is checked once for each version, and kept', async () => {
+    const uri = await get('a');
+    for (let use = 0; use < 3; use++) {
+      expect(await get('a', { contentVersion: 2 })).toBe(uri);
+      await finishWork();
+    }
+    expect(network.downloads()).toEqual(['a', 'a']);
+  });
+
+  test('a dropped file, a lost file and a damaged list each lead to a fresh download', async () => {
+    await get('a');
+    await assets.drop('a');
+    expect(storedCount()).toBe(0);
+    await get('a');
+    inBrowser.clear();
+    await Promise.all(onDisk().map(unlink));
+    launch();
+    await get('a');
+    disk.setFile('/app/documents/content/assets.json', '[{"url":');
+    await get('a');
+    expect([network.downloads().length, storedCount()]).toEqual([4, 1]);
+  });
+
+  test('a full disk leaves nothing behind, and only a browser can still show the file', async () => {
+    disk.failWrites();
+    const [{ status }] = await Promise.allSettled([get('a')]);
+    expect(status).toBe(os === 'web' ? 'fulfilled' : 'rejected');
+    disk.failWrites(false);
+    await get('b');
+    expect(storedCount()).toBe(1);
+  });
+});

@@ -1,0 +1,163 @@
+import assert from 'node:assert/strict';
+import { writeFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import axe from 'axe-core';
+import { LOGIN_PAGE, NOTE, STORIES, png, storyOfLength } from '../support/sampleStories.mjs';
+import { button, onboard, press, see } from './fan.mjs';
+import { eventually, offlineReady, setUp } from './harness.mjs';
+
+async function openList(t, { stories = STORIES, talent, ...options } = {}) {
+  const app = await setUp(t, options);
+  const host = (name, body) => writeFile(`${app.folder}/${name}`, body);
+  const downloads = [];
+  app.server.on(
+    'request',
+    (request) => /^\/content.*png$/.test(request.url) && downloads.push(request),
+  );
+  await Promise.all([
+    app.publish({ stories }),
+    host('roof.png', png(1)),
+    host('basket.png', png(2)),
+  ]);
+  await app.page.goto('/');
+  await onboard(app.page, { talent });
+  await press(app.page, /^Stories/);
+  return { ...app, host, downloads };
+}
+
+async function open(page, title) {
+  await press(page, new RegExp(`^${title}`));
+  await page.getByTestId('carousel-content-container').waitFor();
+}
+
+const pictureWidth = (page) =>
+  page.evaluate(() => document.querySelector('[data-testid="picture"] img')?.naturalWidth);
+
+const cachedCount = (page) =>
+  page.evaluate(async () => (await (await caches.open('assets')).keys()).length);
+
+/** Waits until the text has come to rest on the screen. */
+const inView = (page, text) =>
+  eventually(async () => Math.abs((await page.getByText(text).boundingBox()).x - 34) < 2, true);
+
+async function swipe(page, [x, y], [toX, toY]) {
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x, y });
+  for (let step = 1; step <= 10; step++) {
+    await touch('touchMove', { x: x + ((toX - x) * step) / 10, y: y + ((toY - y) * step) / 10 });
+  }
+  await touch('touchEnd');
+}
+
+test('check 11: offline after one sync, a story is read by swipe, key and button', async (t) => {
+  const { page, context, url, stop, downloads } = await openList(t, { hasTouch: true });
+  await context.addCookies([{ name: 'visitor', value: '1', url: `${url}/content/` }]);
+  await button(page, /^Rooftop picnic.*Unread$/).waitFor();
+  assert.equal(downloads.length, 0);
+  await open(page, 'Rooftop picnic');
+  await eventually(() => pictureWidth(page), 1);
+  assert.deepEqual(
+    downloads.map(({ method, url, headers }) => [method, url, headers.cookie, headers.referer]),
+    [['GET', '/content/roof.png', undefined, undefined]],
+  );
+  await offlineReady(page);
+  stop();
+  await context.setOffline(true);
+  await page.reload();
+
+  await open(page, 'Rooftop picnic');
+  await eventually(() => pictureWidth(page), 1);
+  await swipe(page, [340, 660], [50, 660]);
+  await inView(page, 'I brought forty sandwiches.');
+  await swipe(page, [50, 250], [340, 250]);
+  await inView(page, 'Noon, on the roof.');
+  await press(page, 'Next page');
+  await page.keyboard.press('ArrowRight');
+  await inView(page, 'There are two of us.');
+  await see(page, 'Picture unavailable');
+  await swipe(page, [340, 250], [50, 250]);
+  await see(page, 'Page 4 of 4');
+  await press(page, 'Next story');
+  await see(page, 'Gone to look at the moon.');
+  await press(page, 'All stories');
+  await button(page, /^Rooftop picnic.*Read$/).waitFor();
+});
+
+test('a bad picture is never kept, and a replaced one is refreshed', async (t) => {
+  const { page, host, publish } = await openList(t);
+  const undecodable = Buffer.concat([png().subarray(0, 8), Buffer.from('not a picture IEND')]);
+  for (const body of [LOGIN_PAGE, png().subarray(0, 45), undecodable]) {
+    await host('roof.png', body);
+    await open(page, 'Rooftop picnic');
+    await see(page, 'Picture unavailable');
+    await eventually(() => cachedCount(page), 0);
+    await press(page, 'Back');
+  }
+  await host('roof.png', png(1));
+  await open(page, 'Rooftop picnic');
+  await eventually(() => pictureWidth(page), 1);
+
+  await host('roof.png', png(3));
+  await publish({ contentVersion: 2, stories: STORIES });
+  await page.reload();
+  await open(page, 'Rooftop picnic');
+  await eventually(() => pictureWidth(page), 3);
+  await press(page, 'Next page');
+  await eventually(() => cachedCount(page), 2);
+});
+
+async function audit(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run());
+  assert.deepEqual(
+    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+    [],
+  );
+}
+
+for (const [talent, colorScheme] of [
+  ['Koyuki', 'light'],
+  ['Yoru', 'dark'],
+]) {
+  test(`odd stories are readable and pass axe for ${talent}, ${colorScheme}`, async (t) => {
+    const speech = {
+      speaker: 'A stranger '.repeat(20),
+      text: 'On and on. '.repeat(400),
+      imageUrl: 'javascript:alert(1)',
+    };
+    const stories = [
+      ...STORIES,
+      storyOfLength(1000),
+      { ...NOTE, id: 'blank', title: 'Blank', pages: [] },
+      { id: 'long', title: 'Long '.repeat(60), pages: [speech, { imageUrl: 'roof.png' }] },
+    ];
+    const viewport = { width: 320, height: 568 };
+    const { page } = await openList(t, { stories, talent, colorScheme, viewport, hasTouch: true });
+    await button(page, /^Long/).waitFor();
+    await audit(page);
+
+    await press(page, /^Blank/);
+    await see(page, 'This story has no pages yet');
+    await audit(page);
+    await press(page, 'All stories');
+
+    await open(page, 'Long');
+    await see(page, 'Picture unavailable');
+    await audit(page);
+    const top = async () => (await page.getByText('On and on.').boundingBox()).y;
+    const before = await top();
+    await swipe(page, [160, 440], [160, 240]);
+    await eventually(async () => (await top()) < before - 100, true);
+    await press(page, 'Next page');
+    await eventually(() => pictureWidth(page), 1);
+    await audit(page);
+    await press(page, 'Back');
+
+    await open(page, 'The saga');
+    for (let turn = 0; turn < 20; turn++) await page.keyboard.press('ArrowRight');
+    await inView(page, 'Line 21 of the saga.');
+    assert.equal(await page.getByText(/^Line \d+/).count(), 3);
+  });
+}

@@ -1,0 +1,199 @@
+import {
+  HOUR,
+  button,
+  disk,
+  network,
+  onboard,
+  press,
+  publish,
+  relaunch,
+  screen,
+  settle,
+  wait,
+} from './phone';
+import { act, fireEvent } from '@testing-library/react-native';
+import { Image, Text } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { platform } from '../../src/services/platform';
+import { createSaver } from '../../src/services/saving/saver';
+import { START, sampleManifest } from '../support/sampleManifest.mjs';
+import { NOTE, PICNIC, STORIES, png, storyOfLength } from '../support/sampleStories.mjs';
+
+const see = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+const row = (title) => button(new RegExp(title));
+const expectTitles = (...titles) =>
+  expect(
+    screen.queryAllByTestId('story-row').map((each) => each.findAllByType(Text)[0].props.children),
+  ).toEqual(titles);
+const picture = () =>
+  screen.queryByTestId('picture', { includeHiddenElements: true })?.findAllByType(Image).at(-1);
+const savedPictures = () => Object.keys(disk.files()).filter((path) => path.endsWith('.png'));
+
+async function openList(stories = STORIES) {
+  network.publish(sampleManifest({ stories }));
+  await onboard();
+  await press(/^Stories/);
+}
+
+async function open(title) {
+  fireEvent.press(row(title));
+  await settle();
+}
+
+async function turn(pages) {
+  for (let page = 0; page < pages; page++) await press('Next page');
+}
+
+const expectMark = (title, label) =>
+  expect(row(title).findAllByProps({ 'aria-label': label })).not.toEqual([]);
+
+test('check 11: offline after one sync, every story can be read, with pictures seen before', async () => {
+  network.host('roof.png', { body: png() });
+  await openList();
+  expect(network.downloads()).toEqual([]);
+  await open('Rooftop picnic');
+  expect(network.downloads()).toEqual(['roof.png']);
+
+  network.replyWith('offline');
+  await relaunch();
+  await press(/^Stories/);
+  await open('Rooftop picnic');
+  see('Noon, on the roof.');
+  expect(picture().props.source.uri).toBe(`file://${savedPictures()[0]}`);
+  await turn(1);
+  see('Momo');
+  await turn(2);
+  see('The caretaker');
+  see('Picture unavailable');
+  await press('Next story');
+  see('Gone to look at the moon.');
+  await press('All stories');
+  expectMark('Rooftop picnic', 'Read');
+  expectMark('A note on the door', 'Read');
+});
+
+test('only the last page marks a story read, and only the first finish counts', async () => {
+  await openList();
+  await open('Rooftop picnic');
+  await turn(2);
+  await press('Back');
+  expectMark('Rooftop picnic', 'Unread');
+  for (let reading = 0; reading < 2; reading++) {
+    await open('Rooftop picnic');
+    await turn(3);
+    await press('Back');
+  }
+  const fan = await createSaver(platform).load();
+  expect([fan.storyReads.length, fan.mascot.traits.reader]).toEqual([1, 1]);
+});
+
+test('a future story appears at midnight, and is new until it is read', async () => {
+  await openList();
+  expectTitles('Rooftop picnic', 'A note on the door');
+  expect(screen.queryByText('New')).toBeNull();
+  jest.setSystemTime(START + 12 * HOUR - 30_000);
+  await wait(90_000);
+  expectTitles('Encore', 'Rooftop picnic', 'A note on the door');
+  expect(row('Encore')).toHaveTextContent(/New/);
+  await open('Encore');
+  await press('Back');
+  expect(screen.queryByText('New')).toBeNull();
+});
+
+test('filters combine, and can be cleared when nothing matches', async () => {
+  await openList();
+  await press('All units');
+  await press('Nightfall');
+  expectTitles('A note on the door');
+  await press('App originals', 'switch');
+  see('No stories match');
+  await press('Clear filters');
+  await press('All talents');
+  await press('Koyuki');
+  expectTitles('Rooftop picnic');
+});
+
+test('the next picture is fetched ahead, and one that fails or won’t decode is tried again', async () => {
+  await openList();
+  await open('Rooftop picnic');
+  see('Picture unavailable');
+  await press('Back');
+  network.host('roof.png', { body: png() });
+  await open('Rooftop picnic');
+  await turn(1);
+  expect(network.downloads()).toEqual(['roof.png', 'roof.png', 'basket.png']);
+  act(() => picture().props.onError());
+  await settle();
+  see('Picture unavailable');
+  expect(savedPictures()).toEqual([]);
+  network.host('basket.png', { body: png() });
+  await turn(1);
+  expect(picture()).toBeDefined();
+});
+
+test('a swipe turns one page of a thousand, and few are mounted', async () => {
+  await openList([storyOfLength(1000)]);
+  await open('The saga');
+  fireEvent(screen.getByTestId('story-pages'), 'layout', {
+    nativeEvent: { layout: { width: 300, height: 500 } },
+  });
+  await settle();
+  act(() =>
+    fireGestureHandler(getByGestureTestId('rnrc-gesture-handler'), [
+      { translationX: 0, velocityX: 0 },
+      { translationX: -100, velocityX: -900 },
+      { translationX: -200, velocityX: -900 },
+    ]),
+  );
+  await wait(1000);
+  see('Page 2 of 1000');
+  expect(screen.getAllByText(/^Line \d+/, { includeHiddenElements: true })).toHaveLength(3);
+});
+
+test('an open story follows a sync that moves, shortens or removes it', async () => {
+  await openList([storyOfLength(500, 'filler'), storyOfLength(9)]);
+  await open('The saga');
+  await turn(4);
+  await publish({ contentVersion: 2, stories: [storyOfLength(9)] });
+  see('Line 5 of the saga.');
+  expect(network.requests()).toHaveLength(2);
+  await publish({ contentVersion: 3, stories: [storyOfLength(3)] });
+  see('Page 3 of 3');
+  await publish({ contentVersion: 4, stories: [] });
+  see('This story is no longer here');
+  await press('All stories');
+  see('No stories yet');
+});
+
+test('a malformed story keeps its last good copy, and one with no pages says so', async () => {
+  await openList();
+  const stories = [
+    { ...PICNIC, title: null, pages: [] },
+    { ...NOTE, pages: [null, { speaker: 'pink' }] },
+    { id: 'unreadable', title: 'Some day', publishedAt: 'soon' },
+  ];
+  await publish({ contentVersion: 2, stories });
+  expectTitles('Rooftop picnic', 'A note on the door');
+  await open('Rooftop picnic');
+  see('Noon, on the roof.');
+  await press('Back');
+  await open('A note on the door');
+  see('This story has no pages yet');
+  await press('All stories');
+  expectMark('A note on the door', 'Unread');
+});
+
+test('stories lost from the cache while offline offer Retry', async () => {
+  await openList();
+  disk.setFile(
+    Object.keys(disk.files()).find((path) => path.endsWith('-stories.json')),
+    '[',
+  );
+  network.replyWith('offline');
+  await relaunch();
+  await press(/^Stories/);
+  see('Connect to download the stories');
+  network.publish(sampleManifest({ stories: STORIES }));
+  await press('Retry');
+  expectTitles('Rooftop picnic', 'A note on the door');
+});
