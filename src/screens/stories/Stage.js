@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Later } from '../../components/Later';
 import { borderOf, layout, radius, space } from '../../components/tokens';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { lazy, useLazy } from '../../hooks/useLazy';
@@ -73,10 +74,12 @@ export function Stage({ seed, cast, ...pages }) {
   );
   return (
     <View style={[styles.stage, borderOf(hairline), { backgroundColor: hallColour(colours) }]}>
-      <HallLights colours={colours} seed={seed} />
-      <View style={aboveDialogue}>
-        <CastLights colours={colours} raised={place < colours.length ? place : -1} />
-      </View>
+      <Later>
+        <HallLights colours={colours} seed={seed} />
+        <View style={aboveDialogue}>
+          <CastLights colours={colours} raised={place < colours.length ? place : -1} />
+        </View>
+      </Later>
       {[...nearby].map((reference) => (
         <Picture key={reference} reference={reference} shown={reference === picture} />
       ))}

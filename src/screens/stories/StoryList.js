@@ -11,14 +11,11 @@ import { ContentPending } from '../../components/ContentPending';
 import { EmptyState } from '../../components/EmptyState';
 import { layout, space } from '../../components/tokens';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
-import { usePart } from '../../hooks/useContent';
-import { ARRIVALS } from '../../services/content/partNames';
+import { useNewStoryIds } from '../../hooks/useNewStoryIds';
 import { castTest } from '../../utils/cast';
 import { publishedStories } from '../../utils/stories/list';
 import { StoryRow } from './StoryRow';
-import { useLibrary } from './useLibrary';
-
-/** @import {Arrivals} from '../../utils/stories/arrivals' */
+import { useLibrary, useShelfLoader } from './useLibrary';
 
 /** @type {import('../../utils/cast').CastChoice & {originalsOnly?: boolean}} */
 const NO_FILTER = {};
@@ -28,10 +25,9 @@ export const StoryList = memo(function StoryList() {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const { stories, roster, today, talentsById, readIds } = useLibrary();
-  const arrivals = /** @type {Arrivals | undefined} */ (usePart(ARRIVALS));
+  const newIds = useNewStoryIds();
   const [filter, setFilter] = useState(NO_FILTER);
   const { originalsOnly = false } = filter;
-  const isPainted = useAfterPaint(true, false);
   const applied = useAfterPaint(filter);
 
   const published = useMemo(() => stories && publishedStories(stories, today), [stories, today]);
@@ -43,13 +39,13 @@ export const StoryList = memo(function StoryList() {
         .filter(({ original }) => original || !applied.originalsOnly),
     [published, roster, applied],
   );
-  const arrivedToday = useMemo(() => new Set(arrivals?.[today]), [arrivals, today]);
+  const prepare = useShelfLoader();
   const open = useCallback(
     (/** @type {string} */ id) => navigation.navigate('Story', { id }),
     [navigation],
   );
 
-  if (!isPainted || !roster || !published?.length) {
+  if (!roster || !published?.length) {
     return (
       <View style={layout.gutter}>
         {published?.length === 0 ? (
@@ -69,7 +65,7 @@ export const StoryList = memo(function StoryList() {
     <FlatList
       data={shown}
       keyExtractor={({ id }) => id}
-      initialNumToRender={6}
+      initialNumToRender={4}
       maxToRenderPerBatch={4}
       windowSize={3}
       contentContainerStyle={[layout.gutter, { paddingBottom: bottom + space.lg }]}
@@ -102,7 +98,8 @@ export const StoryList = memo(function StoryList() {
           story={item}
           talentsById={talentsById}
           isRead={readIds.has(item.id)}
-          isNew={arrivedToday.has(item.id) && !readIds.has(item.id)}
+          isNew={newIds.has(item.id)}
+          onTouch={prepare}
           onOpen={open}
         />
       )}

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCardStyle } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { Later } from '../../components/Later';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { borderOf, layout, radius, space } from '../../components/tokens';
@@ -43,21 +44,27 @@ export const StoryRow = memo(
    *   talentsById: Map<string, import('../../utils/roster').Talent>,
    *   isRead: boolean,
    *   isNew: boolean,
+   *   onTouch: (story: ListedStory) => void,
    *   onOpen: (id: string) => void,
    * }} props
    */
-  function StoryRow({ story, talentsById, isRead, isNew, onOpen }) {
+  function StoryRow({ story, talentsById, isRead, isNew, onTouch, onOpen }) {
     const { fill, accent, muted } = useTheme();
     const cast = castOf(story, talentsById);
     const colours = coloursOf(cast, fill);
     return (
       <Touchable
         testID="story-row"
+        // A browser reports a press 50 ms late, and a phone reports no pointer events.
+        onPointerDown={() => onTouch(story)}
+        onPressIn={() => onTouch(story)}
         onPress={() => onOpen(story.id)}
         style={[useCardStyle(), styles.row]}
       >
         <View style={[styles.cover, { backgroundColor: hallColour(colours) }]}>
-          <Cover colours={colours} seed={story.id} />
+          <Later>
+            <Cover colours={colours} seed={story.id} />
+          </Later>
         </View>
         <View style={[layout.rest, styles.words]}>
           <Text variant="strong" numberOfLines={3}>

@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { usePart, useRoster } from '../../hooks/useContent';
-import { useAppSelector, useFan } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector, useFan } from '../../hooks/useStore';
 import { STORIES, shelfPart } from '../../services/content/partNames';
+import { loadPart } from '../../services/content/parts';
 import { selectToday } from '../../services/store/selectors';
 import { isPublished } from '../../utils/stories/story';
 
@@ -26,6 +27,17 @@ const useIsCurrent = (name) =>
   useAppSelector(
     ({ content }) => name !== null && content.parts[name]?.revision === content.head?.revision,
   );
+
+/** Returns a function that reads a story's pages ahead, while the finger is still on its row. */
+export function useShelfLoader() {
+  const dispatch = useAppDispatch();
+  const isCurrent = useIsCurrent(STORIES);
+  return useCallback(
+    (/** @type {ListedStory} */ { shelf }) =>
+      void (isCurrent && dispatch(loadPart(shelfPart(shelf)))),
+    [dispatch, isCurrent],
+  );
+}
 
 /**
  * A sync can move a story to another shelf, so the list and the shelf must be of one revision.
