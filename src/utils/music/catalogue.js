@@ -20,6 +20,9 @@ export function newestFirst(songs) {
   return dates.flatMap((date) => byDate[date]);
 }
 
+/** @param {Talent[]} talents A map, since a unit's id could be "constructor". */
+const membersByUnit = (talents) => new Map(Object.entries(groupBy(talents, 'unitId')));
+
 /**
  * Who sings a song. One that names only a unit is by all of its members.
  *
@@ -28,10 +31,10 @@ export function newestFirst(songs) {
 export function creditsIn({ units, talents }) {
   const unitsById = new Map(units.map((unit) => [unit.id, unit]));
   const talentsById = new Map(talents.map((talent) => [talent.id, talent]));
-  const members = groupBy(talents, 'unitId');
+  const members = membersByUnit(talents);
   return ({ unitId = '', talentIds }) => {
     const unit = unitsById.get(unitId);
-    if (talentIds.length === 0) return { unit, talents: (unit && members[unit.id]) ?? [] };
+    if (talentIds.length === 0) return { unit, talents: members.get(unit?.id ?? '') ?? [] };
     const named = [...new Set(talentIds)].map((id) => talentsById.get(id));
     return { unit, talents: named.filter((talent) => talent !== undefined) };
   };
@@ -42,12 +45,18 @@ export const byline = ({ unit, talents }) =>
   unit?.name ?? talents.map(({ name }) => name).join(', ');
 
 /** @type {(songs: Song[], roster: Roster) => string[]} */
-export function searchTexts(songs, roster) {
-  const creditsOf = creditsIn(roster);
-  return songs.map((song) => {
-    const { unit, talents } = creditsOf(song);
-    const names = talents.map(({ name }) => nameText(name));
-    return [song.searchText, unit ? nameText(unit.name) : '', ...names].join('');
+export function searchTexts(songs, { units, talents }) {
+  /** @param {{id: string, name: string}[]} named */
+  const textsById = (named) => new Map(named.map(({ id, name }) => [id, nameText(name)]));
+  const [unitTexts, talentTexts] = [textsById(units), textsById(talents)];
+  const members = membersByUnit(talents);
+  /** @type {(text: string, id: string) => string} */
+  const withTalent = (text, id) => text + (talentTexts.get(id) ?? '');
+  return songs.map(({ searchText, unitId = '', talentIds }) => {
+    const unitText = unitTexts.get(unitId) ?? '';
+    const isByAll = unitText && talentIds.length === 0;
+    const singerIds = isByAll ? (members.get(unitId) ?? []).map(({ id }) => id) : talentIds;
+    return singerIds.reduce(withTalent, searchText + unitText);
   });
 }
 
