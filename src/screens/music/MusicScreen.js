@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CastFilter } from '../../components/CastFilter';
 import { Chip } from '../../components/Chip';
@@ -97,7 +97,8 @@ function Shop({ field }) {
   );
 }
 
-export function MusicScreen() {
+/** Memoised, since it stays mounted under a song and has nothing to redraw when one opens. */
+export const MusicScreen = memo(function MusicScreen() {
   const field = useSearchField();
   return (
     <Screen title="Music Shop" onBack={useGoBack()} ownScroll>
@@ -107,7 +108,7 @@ export function MusicScreen() {
       <Shop field={field} />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { paddingBottom: space.sm },

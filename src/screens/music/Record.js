@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { Later } from '../../components/Later';
 import { radius, space } from '../../components/tokens';
 import { useTheme } from '../../hooks/useTheme';
 import { WHITE } from '../../utils/colour';
+import { circle } from '../../utils/music/cover';
 import { Cover } from './Cover';
 
 const SLEEVE = 180;
 const DISC = 168;
 const VINYL = '#1D1A26';
-const GROOVES = [44, 39, 34, 29, 24];
+const GROOVES = [49.5, 44, 39, 34, 29, 24].map((size) => circle(50, 50, size)).join('');
 const SHEEN = 'M50 50L83 14A49 49 0 0 1 95 30ZM50 50L92 75A49 49 0 0 1 84 85Z';
 
 /**
@@ -21,24 +23,14 @@ export function Record({ art }) {
   return (
     <View aria-hidden style={styles.record}>
       <View style={styles.disc}>
-        <Svg width={DISC} height={DISC} viewBox="0 0 100 100">
-          <Circle cx={50} cy={50} r={49.5} fill={VINYL} />
-          {[49.5, ...GROOVES].map((r) => (
-            <Circle
-              key={r}
-              cx={50}
-              cy={50}
-              r={r}
-              fill="none"
-              stroke={WHITE}
-              strokeWidth={0.4}
-              opacity={0.25}
-            />
-          ))}
-          <Path d={SHEEN} fill={WHITE} opacity={0.12} />
-          <Circle cx={50} cy={50} r={18} fill={art.label} />
-          <Circle cx={50} cy={50} r={2.5} fill={VINYL} />
-        </Svg>
+        <Later>
+          <Svg width={DISC} height={DISC} viewBox="0 0 100 100">
+            <Path d={GROOVES} fill="none" stroke={WHITE} strokeWidth={0.4} opacity={0.25} />
+            <Path d={SHEEN} fill={WHITE} opacity={0.12} />
+            <Circle cx={50} cy={50} r={18} fill={art.label} />
+            <Circle cx={50} cy={50} r={2.5} fill={VINYL} />
+          </Svg>
+        </Later>
       </View>
       <View style={[styles.sleeve, { boxShadow: `4px 6px 18px ${shadow}, 0 0 0 3px ${WHITE}` }]}>
         <Cover art={art} size={SLEEVE} />
@@ -49,6 +41,13 @@ export function Record({ art }) {
 
 const styles = StyleSheet.create({
   record: { alignSelf: 'center', width: 276, marginVertical: space.md, justifyContent: 'center' },
-  disc: { position: 'absolute', right: 0 },
+  disc: {
+    position: 'absolute',
+    right: 0,
+    width: DISC,
+    height: DISC,
+    borderRadius: radius.round,
+    backgroundColor: VINYL,
+  },
   sleeve: { alignSelf: 'flex-start', borderRadius: radius.sm },
 });

@@ -8,7 +8,7 @@ import { AGENCY_COLOUR } from '../palette';
 const INKS = 4;
 
 /** @type {(x: number, y: number, radius: number) => string} */
-const circle = (x, y, radius) =>
+export const circle = (x, y, radius) =>
   `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
 
 /** @type {((shift: number) => Motif)[]} `shift` runs from −12 to 12. */
