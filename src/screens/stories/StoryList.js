@@ -28,9 +28,14 @@ export const StoryList = memo(function StoryList() {
   const newIds = useNewStoryIds();
   const [filter, setFilter] = useState(NO_FILTER);
   const { originalsOnly = false } = filter;
+  // Otherwise the rows would hold back the frame that answers the tap.
+  const isPainted = useAfterPaint(true, false);
   const applied = useAfterPaint(filter);
 
-  const published = useMemo(() => stories && publishedStories(stories, today), [stories, today]);
+  const published = useMemo(
+    () => (isPainted && stories ? publishedStories(stories, today) : undefined),
+    [isPainted, stories, today],
+  );
   const shown = useMemo(
     () =>
       roster &&
