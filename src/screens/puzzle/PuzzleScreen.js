@@ -1,14 +1,8 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useMemo, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/Button';
-import { Confirm } from '../../components/Confirm';
-import { Dialog } from '../../components/Dialog';
 import { Later } from '../../components/Later';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { layout, space } from '../../components/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -18,6 +12,7 @@ import { hintShow, stillShow } from '../../utils/puzzle/show';
 import { hintText } from '../../utils/puzzle/words';
 import { Board, useCellSize } from './Board';
 import { Cells } from './Cells';
+import { Controls } from './Controls';
 import { DailyXp } from './DailyXp';
 import { EndCard } from './EndCard';
 import { Scoreboard } from './Scoreboard';
@@ -32,7 +27,6 @@ export function PuzzleScreen() {
   const { board, result } = game;
   const aim = useAim(show || result ? null : board, swap);
   const { hint, selected } = aim;
-  const [confirming, setConfirming] = useState(false);
   const [held, setHeld] = useState(false);
   const size = useCellSize();
   const { bottom } = useSafeAreaInsets();
@@ -43,11 +37,6 @@ export function PuzzleScreen() {
   );
   const status = hint && aim.hintWasAsked ? hintText(board, hint) : show ? '' : news;
   useAnnouncement(result ? null : status);
-
-  function startAgain() {
-    setConfirming(false);
-    restart();
-  }
 
   const stage = <Stage show={show ?? resting} size={size} loop={!show} />;
   return (
@@ -68,7 +57,7 @@ export function PuzzleScreen() {
                 <View style={[layout.decoration, styles.faded]}>{stage}</View>
               </Board>
             </View>
-            <EndCard score={game.score} {...result} onPlayAgain={startAgain} />
+            <EndCard score={game.score} {...result} onPlayAgain={restart} />
           </View>
         ) : (
           <>
@@ -83,37 +72,19 @@ export function PuzzleScreen() {
                 />
               </Later>
             </Board>
-            <View style={[layout.gutter, layout.wrap]}>
-              <Button grow look="raised" label="Hint" icon={Lightbulb} onPress={aim.askForHint} />
-              <Button
-                grow
-                look="raised"
-                label="New game"
-                icon={RotateCcw}
-                onPress={() => setConfirming(true)}
+            <Later>
+              <Controls
+                status={status || (news ? '' : HOW_TO_PLAY)}
+                onHint={aim.askForHint}
+                onNewGame={restart}
               />
-            </View>
-            <Text role="status" tone="onFill" centred style={[layout.gutter, styles.status]}>
-              {status || (news ? '' : HOW_TO_PLAY)}
-            </Text>
+            </Later>
           </>
         )}
         <Later>
           <DailyXp paused={show !== null} />
         </Later>
       </ScrollView>
-      {confirming && !result && (
-        <Dialog label="New game" onClose={() => setConfirming(false)}>
-          <Confirm
-            question="Start a new game?"
-            detail="This one will be lost, and earns no XP."
-            cancelLabel="Keep playing"
-            confirmLabel="Start again"
-            onConfirm={startAgain}
-            onCancel={() => setConfirming(false)}
-          />
-        </Dialog>
-      )}
     </Screen>
   );
 }
@@ -121,5 +92,4 @@ export function PuzzleScreen() {
 const styles = StyleSheet.create({
   ending: { justifyContent: 'center' },
   faded: { opacity: 0.35 },
-  status: { minHeight: 44 },
 });

@@ -13,13 +13,14 @@ import { sample } from '../../utils/puzzle/track';
  * @property {React.ReactNode} [children]
  */
 
-const parsed = memoize((/** @type {string} */ art) => parse(art));
+/** Reads a drawing once, on or ahead of its first use. */
+export const prepareArt = memoize((/** @type {string} */ art) => parse(art));
 const FULL = { width: '100%', height: '100%' };
 
 const Drawing = memo(
   /** @param {{art: string}} props */
   function Drawing({ art }) {
-    return <SvgAst ast={parsed(art)} override={FULL} />;
+    return <SvgAst ast={prepareArt(art)} override={FULL} />;
   },
 );
 

@@ -8,11 +8,19 @@ import { EASES } from '../../utils/puzzle/track';
 const sheet = /** @type {CSSStyleSheet} */ (
   document.head.appendChild(document.createElement('style')).sheet
 );
+/** @param {string} art */
+const addressOf = (art) => `data:image/svg+xml,${encodeURIComponent(art)}`;
 const classFor = memoize((/** @type {string | undefined} */ art) => {
   const name = `sprite-${sheet.cssRules.length}`;
-  const image = art ? `url("data:image/svg+xml,${encodeURIComponent(art)}")` : 'none';
+  const image = art ? `url("${addressOf(art)}")` : 'none';
   sheet.insertRule(`.${name}{position:absolute;width:12.5%;height:12.5%;background:${image}}`);
   return name;
+});
+
+/** Has the browser read a drawing ahead of its first use. The kept image holds it in the cache. */
+export const prepareArt = memoize((/** @type {string} */ art) => {
+  classFor(art);
+  return Object.assign(new Image(), { src: addressOf(art) });
 });
 
 /** @param {Frame} frame */

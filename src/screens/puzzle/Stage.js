@@ -4,11 +4,15 @@ import { StyleSheet, Text, View } from 'react-native';
 import { layout, radius, space, type } from '../../components/tokens';
 import { useTheme } from '../../hooks/useTheme';
 import { WHITE } from '../../utils/colour';
+import { KINDS } from '../../utils/puzzle/rules';
 import { beamArt, burstArt, stageColour, tileArt } from './art';
-import { Sprite } from './Sprite';
+import { Sprite, prepareArt } from './Sprite';
 
 const artOfTile = memoize(tileArt);
 const artOfBurst = memoize(burstArt);
+
+// This code loads while Home is idle, so the tap that opens it need not wait for these.
+KINDS.forEach((_, kind) => prepareArt(artOfTile(kind)));
 
 /** @param {{effect: import('../../utils/puzzle/effects').Effect, size: number}} props */
 function Effect({ effect, size }) {

@@ -1,0 +1,47 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Confirm } from '../../components/Confirm';
+import { Dialog } from '../../components/Dialog';
+import { Text } from '../../components/Text';
+import { layout } from '../../components/tokens';
+
+/** @param {{status: string, onHint: () => void, onNewGame: () => void}} props */
+export function Controls({ status, onHint, onNewGame }) {
+  const [asking, setAsking] = useState(false);
+  const ask = () => setAsking(true);
+  const close = () => setAsking(false);
+
+  function startAgain() {
+    close();
+    onNewGame();
+  }
+
+  return (
+    <View style={[layout.gutter, layout.stack]}>
+      <View style={layout.wrap}>
+        <Button grow look="raised" label="Hint" icon={Lightbulb} onPress={onHint} />
+        <Button grow look="raised" label="New game" icon={RotateCcw} onPress={ask} />
+      </View>
+      <Text role="status" tone="onFill" centred style={styles.status}>
+        {status}
+      </Text>
+      {asking && (
+        <Dialog label="New game" onClose={close}>
+          <Confirm
+            question="Start a new game?"
+            detail="This one will be lost, and earns no XP."
+            cancelLabel="Keep playing"
+            confirmLabel="Start again"
+            onConfirm={startAgain}
+            onCancel={close}
+          />
+        </Dialog>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ status: { minHeight: 44 } });
