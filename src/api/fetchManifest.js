@@ -14,7 +14,7 @@ const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
 const tooLarge = () => new ContentError(`The published content is over ${MAX_MEGABYTES} MB.`);
 
 /**
- * The only request that the app makes for content. It carries no cookie and nothing of the fan's.
+ * The request carries no cookie and nothing of the fan's.
  *
  * @param {ContentSource} source
  * @param {{etag: string | null, onProgress: (fraction: number) => void}} options

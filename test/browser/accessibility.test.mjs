@@ -1,27 +1,8 @@
-import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import axe from 'axe-core';
 import { DEADLINE, SINGLE } from '../support/sampleManifest.mjs';
+import { audit } from './audit.mjs';
 import { addEntry, button, home, press, see, toggleAlarm } from './fan.mjs';
 import { headRow, jumpTo, setUp } from './harness.mjs';
-
-/** axe's findings, targets under 44 points, and anything wider than the window. */
-async function audit(page, name) {
-  await page.evaluate(axe.source);
-  const problems = await page.evaluate(async () => {
-    const { violations } = await window.axe.run();
-    const controls = [...document.querySelectorAll('button, input, textarea, [aria-checked]')];
-    const misfits = controls.filter((control) => {
-      const { width, height, right } = control.getBoundingClientRect();
-      return Math.round(Math.min(width, height)) < 44 || right > innerWidth;
-    });
-    return [
-      ...violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-      ...misfits.map((control) => `size: ${control.ariaLabel ?? control.textContent}`),
-    ];
-  });
-  assert.deepEqual(problems, [], `${name}: ${problems.join('\n')}`);
-}
 
 for (const [talent, colorScheme, width] of [
   ['Koyuki', 'light', 320],
@@ -57,6 +38,12 @@ for (const [talent, colorScheme, width] of [
     await visit(/^Favourite/, 'Daylight');
     await press(page, 'Back');
     await visit(/^Settings/, 'Last checked');
+    await visit(/^Edit Menu/, 'Drag to reorder');
+    await visit('Hide Puzzle', 'Hidden');
+    await visit('Icon style for Music', 'Unlocks when');
+    await press(page, 'Done');
+    await visit('Back', 'Discard your changes?');
+    await press(page, 'Discard');
     await visit('Reset', 'Reset everything?');
     await press(page, 'Cancel');
     await visit(/^Licences/, '@babel/runtime');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import axe from 'axe-core';
+import { audit } from './audit.mjs';
 import { button, onboard, press, see } from './fan.mjs';
 import { eventually, jumpTo, openApp } from './harness.mjs';
 
@@ -14,12 +14,6 @@ async function openFortune(t, { talent, ...options } = {}) {
   await press(app.page, /^Fortune/);
   await see(app.page, 'Last 7 days');
   return app;
-}
-
-async function violations(page) {
-  await page.evaluate(axe.source);
-  const results = await page.evaluate(() => window.axe.run());
-  return results.violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
 test('acceptance 5: the same reading is shown after a restart on the same day', async (t) => {
@@ -61,16 +55,16 @@ for (const [talent, colorScheme, width] of [
       viewport,
       reducedMotion: 'reduce',
     });
-    assert.deepEqual(await violations(page), []);
+    await audit(page);
     await press(page, REVEAL);
     const monday = await slip(page);
-    assert.deepEqual(await violations(page), []);
+    await audit(page);
 
     await jumpTo(page, '2027-03-02T00:00:01-05:00');
     await press(page, REVEAL);
     assert.match(await slip(page), /^Tuesday 2 March 2027/);
     await press(page, /^Yesterday/);
     assert.equal(await slip(page.getByRole('dialog')), monday);
-    assert.deepEqual(await violations(page), []);
+    await audit(page);
   });
 }

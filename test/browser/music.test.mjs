@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import axe from 'axe-core';
 import { CAFE, PARADE, SONGS } from '../support/sampleSongs.mjs';
+import { audit } from './audit.mjs';
 import { button, onboard, press, see } from './fan.mjs';
 import { eventually, setUp } from './harness.mjs';
 
@@ -24,15 +24,6 @@ async function openShop(t, { talent, ...options } = {}) {
   await press(page, /^Music/);
   await see(page, '4 songs');
   return { page, context, outside };
-}
-
-async function audit(page, name) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
-  assert.deepEqual(
-    violations.map(({ id, nodes }) => `${name}, ${id}: ${nodes[0].html}`),
-    [],
-  );
 }
 
 const search = (page, text) => page.getByRole('searchbox').fill(text);

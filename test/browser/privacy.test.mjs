@@ -1,20 +1,26 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { SONGS } from '../support/sampleSongs.mjs';
+import { STORIES, png } from '../support/sampleStories.mjs';
 import { addEntry, alarmTheDeadline, onboard, press, see } from './fan.mjs';
 import { offlineReady, setUp } from './harness.mjs';
 
 const MANIFEST = '/content/manifest.json';
+const PICTURES = ['roof.png', 'basket.png'];
 const APP_FILES = readdirSync('dist/web', { recursive: true }).map((file) => `/${file}`);
-const PERSONAL = /Zqxmascot|Zqxplan|pink|Momo|ff69b4|deadline|user:|official:|New_York/i;
+const PERSONAL =
+  /Zqxmascot|Zqxplan|Zqxsearch|picnic|parade|pink|Momo|ff69b4|deadline|user:|official:|New_York/i;
 const BROWSER_HEADERS =
   /^(host|connection|user-agent|accept(-\w+)?|origin|sec-[\w-]+|cache-control|pragma|if-none-match|if-modified-since|service-worker|upgrade-insecure-requests|referer)$/;
 
-test('every request is a GET for the app’s own files or the manifest, with nothing personal', async (t) => {
-  const { page, context, server, url } = await setUp(t);
+test('every request is a GET for the app’s own files or the agency’s, with nothing personal', async (t) => {
+  const { page, context, server, url, folder, publish } = await setUp(t);
+  await publish({ stories: STORIES, songs: SONGS });
+  for (const name of PICTURES) writeFileSync(`${folder}/${name}`, png());
   const sent = [];
   const received = [];
-  context.on('request', (request) => sent.push(request));
+  context.on('request', (request) => request.url().startsWith('blob:') || sent.push(request));
   page.on('websocket', (socket) => assert.fail(`A socket was opened to ${socket.url()}`));
   server.on('request', (request) => received.push(request));
 
@@ -23,6 +29,19 @@ test('every request is a GET for the app’s own files or the manifest, with not
   await offlineReady(page);
   await press(page, /^Mascot/);
   await press(page, 'Feed');
+  await press(page, 'Back');
+  for (const steps of [
+    [/^Fortune/, /^Reveal/],
+    [/^Puzzle/, 'Hint'],
+    [/^Stories/, /^Rooftop picnic/, 'Next page', 'Next page', 'Back'],
+    [/^Settings/, /^Edit Menu/, 'Hide Puzzle', 'Save'],
+  ]) {
+    for (const name of [...steps, 'Back']) await press(page, name);
+  }
+  await press(page, /^Music/);
+  await press(page, /^ホシゾラ/);
+  await press(page, 'Back');
+  await page.getByRole('searchbox').fill('Zqxsearch');
   await press(page, 'Back');
   await alarmTheDeadline(page);
   await addEntry(page, { title: 'Zqxplan', alarm: '1 day' });
@@ -36,7 +55,10 @@ test('every request is a GET for the app’s own files or the manifest, with not
   await context.addCookies([{ name: 'visitor', value: 'Zqxplan', url: `${url}/content/` }]);
   await Promise.all([page.waitForResponse(`**${MANIFEST}`), press(page, 'Check now')]);
 
-  const allowed = ['/', '/settings', '/settings/licences', '/favourite', MANIFEST, ...APP_FILES];
+  const pictures = PICTURES.map((name) => `/content/${name}`);
+  assert.ok(pictures.every((path) => received.some((request) => request.url === path)));
+  const pages = ['/', '/settings', '/settings/licences', '/favourite'];
+  const allowed = [...pages, MANIFEST, ...pictures, ...APP_FILES];
   for (const request of sent) {
     assert.equal(request.method(), 'GET');
     assert.ok(allowed.map((path) => url + path).includes(request.url()), request.url());

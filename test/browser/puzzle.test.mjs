@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import axe from 'axe-core';
 import { badSwap, goodSwap } from '../support/puzzleMoves.mjs';
+import { audit } from './audit.mjs';
 import { onboard, press, see } from './fan.mjs';
 import { eventually, headRow, openApp } from './harness.mjs';
 import { cells, centreOf, figure, labels, swipe, turnEnded } from './puzzleFan.mjs';
@@ -146,20 +146,12 @@ for (const [talent, colorScheme, width] of [
       viewport,
       reducedMotion: 'reduce',
     });
-    async function audit() {
-      await page.evaluate(axe.source);
-      const { violations } = await page.evaluate(() => window.axe.run());
-      assert.deepEqual(
-        violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-        [],
-      );
-    }
     await skipToLastMove(page);
     const swap = goodSwap(await labels(page));
     assert.ok((await cells(page).first().boundingBox()).width >= width / 8 - 2);
-    await audit();
+    await audit(page);
     await swipe(page, swap);
     await turnEnded(page, 0);
-    await audit();
+    await audit(page);
   });
 }

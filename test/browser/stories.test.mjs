@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import axe from 'axe-core';
 import { LOGIN_PAGE, NOTE, STORIES, png, storyOfLength } from '../support/sampleStories.mjs';
+import { audit } from './audit.mjs';
 import { button, onboard, press, see } from './fan.mjs';
 import { eventually, offlineReady, setUp } from './harness.mjs';
 
@@ -107,15 +107,6 @@ test('a bad picture is never kept, and a replaced one is refreshed', async (t) =
   await press(page, 'Next page');
   await eventually(() => cachedCount(page), 2);
 });
-
-async function audit(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
-  assert.deepEqual(
-    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-    [],
-  );
-}
 
 for (const [talent, colorScheme] of [
   ['Koyuki', 'light'],

@@ -16,10 +16,11 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
-// The carousel passes Reanimated dependency lists, which it warns of on every render.
+// The carousel passes Reanimated dependency lists, which it warns of on every render, and a
+// scroll view has no native tag here.
 const { warn } = console;
 console.warn = (message, ...rest) => {
-  if (!String(message).startsWith('[Reanimated] Dependencies')) warn(message, ...rest);
+  if (!/^\[Reanimated\] (Dependencies|animatedRef is not)/.test(message)) warn(message, ...rest);
 };
 
 globalThis.XMLHttpRequest = FakeXMLHttpRequest;
