@@ -14,20 +14,28 @@ import {
 } from './phone';
 import { createHash } from 'node:crypto';
 import { MascotFigure } from '../../src/components/mascot/MascotFigure';
+import { MenuIcon } from '../../src/components/MenuIcon';
 import { mascotLook } from '../../src/utils/mascot/look';
 import release010 from '../fixtures/saved/0.1.0.json';
+import release020 from '../fixtures/saved/0.2.0.json';
+import { DEADLINE, NEWS, sampleManifest } from '../support/sampleManifest.mjs';
+import { SONGS } from '../support/sampleSongs.mjs';
+import { STORIES } from '../support/sampleStories.mjs';
 
 const fingerprint = (look) =>
   createHash('sha256').update(JSON.stringify(look)).digest('hex').slice(0, 16);
 
-test('what 0.1.0 saved opens whole, and stays whole once written again', async () => {
-  storage.setRows('fan', release010);
+/** Each fixture is the one before, used some more. The pat has it all written again. */
+async function openAndRewrite(rows) {
+  storage.setRows('fan', rows);
   permission.setStatus('granted');
   network.replyWith('offline');
   await launch();
   await press(/^Give もち🐣 a pat \(baby stage\)/);
   await relaunch();
+}
 
+async function expectFirstRelease({ xp }) {
   expect(background()).toBe('#0000FF');
   expect(screen.getByRole('heading', { name: 'Ruri' })).toBeOnTheScreen();
   expect(fingerprint(mascotLook(screen.UNSAFE_getByType(MascotFigure).props))).toBe(
@@ -41,7 +49,7 @@ test('what 0.1.0 saved opens whole, and stays whole once written again', async (
   ]);
 
   await press(/^Mascot/);
-  expect([stat('Growth'), stat('Mood'), stat('Hunger')]).toEqual([113, 36, 62]);
+  expect([stat('Growth'), stat('Mood'), stat('Hunger')]).toEqual([xp, 36, 62]);
   expect(screen.getByLabelText('Night: 21')).toBeOnTheScreen();
   expect(screen.getByText(/7 more pats/)).toBeOnTheScreen();
   await press('Back');
@@ -57,4 +65,44 @@ test('what 0.1.0 saved opens whole, and stays whole once written again', async (
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Bring the\npenlight');
   expect(screen.getByRole('radio', { name: 'Green' })).toBeChecked();
   expect(JSON.stringify(storage.rows('fan'))).toMatch(/Far away.{0,20}2100-12-31/);
+}
+
+async function expectSecondRelease() {
+  const icons = screen.UNSAFE_getAllByType(MenuIcon).map(({ props }) => props);
+  expect(icons.map(({ featureKey }) => featureKey).join(' ')).toBe(
+    'calendar mascot fortune stories puzzle music settings',
+  );
+  expect(icons[5].iconStyleId).toBe('neon');
+  await press(/^Fortune/);
+  expect(screen.getByText('Strawberry milk')).toBeOnTheScreen();
+  await press('Back');
+  await press(/^Puzzle/);
+  for (const label of ['Moves: 18', 'Score: 150', 'Best: 1385', /^Heart, row 1, column 1/]) {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
+  expect(stat('XP today')).toBe(13);
+  await press('Back');
+
+  const officialEntries = [{ ...DEADLINE, date: '2027-03-11', time: '25:30' }, NEWS];
+  network.publish(sampleManifest({ stories: STORIES, songs: SONGS, officialEntries }));
+  await relaunch();
+  await press(/^Stories/);
+  expect(screen.getAllByLabelText('Read')).toHaveLength(1);
+  await press('Back');
+  await press(/^Music/);
+  await press('Starred', 'switch');
+  expect(screen.getByText(/^1 song/)).toBeOnTheScreen();
+  expect(screen.getByText('Café★Étoile')).toBeOnTheScreen();
+  await press('Back');
+}
+
+test('what 0.1.0 saved opens whole', async () => {
+  await openAndRewrite(release010);
+  await expectFirstRelease({ xp: 113 });
+});
+
+test('what 0.2.0 saved opens whole', async () => {
+  await openAndRewrite(release020);
+  await expectSecondRelease();
+  await expectFirstRelease({ xp: 126 });
 });
