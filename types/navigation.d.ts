@@ -10,6 +10,7 @@ declare namespace ReactNavigation {
     Puzzle: undefined;
     Music: undefined;
     Song: { id: string };
+    Camera: undefined;
     EditMenu: undefined;
     Favourite: undefined;
     Settings: undefined;

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { entryId } from '../utils/calendar/entry';
 import { colourFromId } from '../utils/colour';
 import * as field from './fields';
+import { readOutfits } from './outfits';
 import { songSchema } from './songRecord';
 import { storySchema } from './storyRecord';
 
@@ -74,7 +75,7 @@ function readTalent(record, lastGood) {
   if (!talent) return null;
   const mistyped = !talent.colorHex && !field.isBlank(Object(record).colorHex);
   const colorHex = mistyped ? lastGood?.colorHex : talent.colorHex;
-  return { ...talent, colorHex: colorHex ?? colourFromId(talent.id) };
+  return { ...talent, colorHex: colorHex ?? colourFromId(talent.id), outfits: readOutfits(record) };
 }
 
 /** @type {(record: unknown, agencyOffset?: number) => Entry | null} */

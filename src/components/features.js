@@ -1,5 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Camera from 'lucide-react-native/icons/camera';
 import Heart from 'lucide-react-native/icons/heart';
 import Music from 'lucide-react-native/icons/music';
 import PawPrint from 'lucide-react-native/icons/paw-print';
@@ -15,6 +16,7 @@ export const FEATURE_TILES = /** @type {const} */ ({
   stories: { name: 'Stories', glyph: BookOpen },
   puzzle: { name: 'Puzzle', glyph: Puzzle },
   music: { name: 'Music', glyph: Music },
+  camera: { name: 'Camera', glyph: Camera },
   favourite: { name: 'Favourite', glyph: Heart },
   settings: { name: 'Settings', glyph: Settings },
 });

@@ -63,6 +63,11 @@ export const ROUTES = [
     screen: lazy(async () => (await import('./music/SongScreen')).SongScreen),
   },
   {
+    name: 'Camera',
+    path: 'camera',
+    screen: lazy(async () => (await import('./camera/CameraScreen')).CameraScreen),
+  },
+  {
     name: 'EditMenu',
     path: 'menu',
     screen: lazy(async () => (await import('./menu/EditMenuScreen')).EditMenuScreen),

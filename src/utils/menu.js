@@ -8,6 +8,7 @@ export const FEATURES = /** @type {const} */ ([
   'stories',
   'puzzle',
   'music',
+  'camera',
   'favourite',
   'settings',
 ]);

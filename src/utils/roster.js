@@ -7,6 +7,9 @@ import { nameText } from './search/searchText';
  * @property {string} name
  * @property {string} colorHex
  * @property {string} [unitId]
+ * @property {Outfit[]} [outfits] Those that have a model.
+ *
+ * @typedef {{name: string, modelUrl: string}} Outfit
  *
  * @typedef {object} Unit
  * @property {string} id

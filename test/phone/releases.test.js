@@ -70,7 +70,7 @@ async function expectFirstRelease({ xp }) {
 async function expectSecondRelease() {
   const icons = screen.UNSAFE_getAllByType(MenuIcon).map(({ props }) => props);
   expect(icons.map(({ featureKey }) => featureKey).join(' ')).toBe(
-    'calendar mascot fortune stories puzzle music settings',
+    'calendar mascot fortune stories puzzle music settings camera',
   );
   expect(icons[5].iconStyleId).toBe('neon');
   await press(/^Fortune/);

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
 import Cookie from 'lucide-react-native/icons/cookie';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import { View } from 'react-native';
@@ -13,8 +15,18 @@ import { TraitsCard } from './TraitsCard';
 
 export function MascotScreen() {
   const care = useMascotCare();
+  const { navigate } = useNavigation();
+  const photo = (
+    <Button
+      iconOnly
+      look="raised"
+      label="Camera"
+      icon={Camera}
+      onPress={() => navigate('Camera')}
+    />
+  );
   return (
-    <Screen title="Mascot Room" onBack={useGoBack()}>
+    <Screen title="Mascot Room" onBack={useGoBack()} action={photo}>
       <PattableMascot care={care} share={0.34} />
       <View style={layout.wrap}>
         <Button grow look="raised" label="Pat" icon={HandHeart} onPress={care.pat} />

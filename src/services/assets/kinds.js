@@ -22,3 +22,10 @@ export const PICTURE = {
     return isWebp && size >= 8 + littleEndian(head.slice(4, 8)) ? 'webp' : null;
   },
 };
+
+/** @type {AssetKind} Binary glTF 2, whose header gives its whole length. */
+export const MODEL = {
+  maxBytes: 20 * MEGABYTE,
+  extensionOf: ({ head, size }) =>
+    head.startsWith('glTF\x02\0\0\0') && littleEndian(head.slice(8, 12)) === size ? 'glb' : null,
+};

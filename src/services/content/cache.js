@@ -8,7 +8,7 @@ import * as v from 'valibot';
 const HEAD_FILE = 'head.json';
 
 /** Raise it when parts change shape. A cache in another format is fetched again. */
-const FORMAT = 2;
+const FORMAT = 3;
 
 const headSchema = v.object({
   format: v.literal(FORMAT),

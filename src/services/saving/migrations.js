@@ -15,6 +15,7 @@ const STEPS = [
     puzzleScores: [],
     puzzleXp: null,
   }),
+  (fan) => ({ ...fan, photos: [], agreedToArCore: false }),
 ];
 
 export const FORMAT_VERSION = STEPS.length + 1;

@@ -83,6 +83,16 @@ export const fanSchema = v.object({
   ),
   favoriteSongs: v.array(v.object({ songId: v.string(), addedAt: instant })),
   ...puzzleFields,
+  photos: v.array(
+    v.object({
+      id: v.string(),
+      mode: v.picklist(['mascot', 'talent']),
+      // A name and not a path, since iOS moves the app's folder at each update.
+      fileName: v.pipe(v.string(), v.regex(/^[\w-]+\.(jpg|png)$/)),
+      takenAt: instant,
+    }),
+  ),
+  agreedToArCore: v.boolean(),
 });
 
 /** @typedef {v.InferOutput<typeof fanSchema>} Fan Someone who has finished onboarding. */

@@ -5,6 +5,7 @@ import { alarmsFor, offsetsOf } from '../../utils/calendar/alarms';
 import { followEntry, hasMoved } from '../../utils/calendar/changes';
 import { countOpen, createMascot, feed, pat, tick } from '../../utils/mascot/care';
 import { fortuneCases } from './cases/fortune';
+import { photoCases } from './cases/photos';
 import { puzzleCases } from './cases/puzzle';
 import { songCases } from './cases/songs';
 import { storyCases } from './cases/stories';
@@ -45,6 +46,8 @@ export const NO_FAN = {
   puzzleGame: null,
   puzzleScores: [],
   puzzleXp: null,
+  photos: [],
+  agreedToArCore: false,
 };
 
 /** @param {Talent} talent */
@@ -78,6 +81,7 @@ const slice = createSlice({
   initialState: /** @type {Fan} */ (/** @type {unknown} */ (NO_FAN)),
   reducers: {
     ...fortuneCases,
+    ...photoCases,
     ...puzzleCases,
     ...songCases,
     ...storyCases,

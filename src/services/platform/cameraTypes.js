@@ -1,0 +1,42 @@
+/**
+ * `cameraAccess.js` and its twin.
+ *
+ * @typedef {'granted' | 'undecided' | 'denied' | 'no-camera' | 'no-ar'} CameraPermission
+ *
+ * @typedef {object} CameraAccess
+ * @property {boolean} usesArCore If so, nothing else here is called until the fan has agreed.
+ * @property {() => Promise<CameraPermission>} check Never prompts.
+ * @property {() => Promise<CameraPermission>} request
+ * @property {() => Promise<boolean>} canFlip Whether there is a front camera that can be used.
+ * @property {(() => Promise<void>) | null} openSettings Null where an app can't open them.
+ */
+
+/**
+ * @typedef {object} Shot A picture that has been taken and is not yet kept.
+ * @property {string} uri Can be shown, saved and shared as it is.
+ * @property {'jpg' | 'png'} extension
+ */
+
+/**
+ * `photoFiles.js` and its twin: the app's own copies, outside backups, by file name.
+ *
+ * @typedef {object} PhotoFiles
+ * @property {(shot: Shot, name: string) => Promise<void>} keep The shot stays usable either way.
+ * @property {(shot: Shot) => Promise<void>} release Frees a shot. Never rejects.
+ * @property {(name: string) => Promise<string | null>} uriOf Null when there is no such file.
+ * @property {(name: string) => Promise<void>} remove Resolves even if there is no such file.
+ * @property {() => Promise<string[]>} list
+ * @property {() => Promise<void>} clear Also removes shots and the copies made for sharing.
+ */
+
+/**
+ * `photoExport.js` and its twin. Each takes a shot's or a kept photo's address, and the name that
+ * the fan should see. Each rejects on a failure that is not listed.
+ *
+ * @typedef {object} PhotoExport
+ * @property {(uri: string, name: string) => Promise<'saved' | 'downloaded' | 'denied'>} save
+ * @property {(uri: string, name: string) => Promise<'offered' | 'unavailable'>} share
+ *   Cancelling the sheet is no failure.
+ */
+
+export {};

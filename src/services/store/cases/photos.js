@@ -1,0 +1,17 @@
+/** @import {PayloadAction} from '@reduxjs/toolkit' */
+/** @import {Fan} from '../../saving/schema' */
+
+export const photoCases = {
+  /** @type {(fan: Fan, action: PayloadAction<Fan['photos'][number]>) => void} */
+  photoTaken(fan, { payload: photo }) {
+    if (!fan.photos.some(({ id }) => id === photo.id)) fan.photos.push(photo);
+  },
+  /** @type {(fan: Fan, action: PayloadAction<string>) => void} */
+  photoDeleted(fan, { payload: photoId }) {
+    fan.photos = fan.photos.filter(({ id }) => id !== photoId);
+  },
+  /** @type {(fan: Fan, action: PayloadAction<boolean>) => void} */
+  arCoreAnswered(fan, { payload: agreed }) {
+    fan.agreedToArCore = agreed;
+  },
+};
