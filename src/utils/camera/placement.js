@@ -1,4 +1,5 @@
 // Where the figure stands. Gestures and buttons change it here, and both renderers only show it.
+import clamp from 'lodash/clamp';
 
 /**
  * @typedef {object} Placement
@@ -10,4 +11,57 @@
  * @typedef {{min: [number, number, number], max: [number, number, number]}} Bounds
  */
 
-export {};
+export const SMALLEST = 0.3;
+export const LARGEST = 3;
+const FULL_TURN = 2 * Math.PI;
+/** How wide or long a model may be, in standard heights. */
+const LONGEST = 1.25;
+
+/** @type {Placement} */
+export const STARTING_PLACEMENT = { x: 0, y: -0.5, scale: 1, turn: 0 };
+
+/** Two fingers on one spot give a pinch of 0 / 0, which must change nothing. */
+const usable = (/** @type {number[]} */ ...values) => values.every(Number.isFinite);
+
+/** @type {(placement: Placement, spot: Pick<Placement, 'x' | 'y'>) => Placement} */
+export const moveTo = (placement, { x, y }) =>
+  usable(x, y) ? { ...placement, x: clamp(x, -1, 1), y: clamp(y, -1, 1) } : placement;
+
+/** @type {(placement: Placement, dx: number, dy: number) => Placement} */
+export const moveBy = (placement, dx, dy) =>
+  moveTo(placement, { x: placement.x + dx, y: placement.y + dy });
+
+/** @type {(placement: Placement, factor: number) => Placement} */
+export const scaleBy = (placement, factor) =>
+  usable(factor) && factor > 0
+    ? { ...placement, scale: clamp(placement.scale * factor, SMALLEST, LARGEST) }
+    : placement;
+
+/**
+ * The result is within half a turn of facing the fan.
+ *
+ * @type {(placement: Placement, radians: number) => Placement}
+ */
+export const turnBy = (placement, radians) => {
+  const turn = placement.turn + radians;
+  return usable(turn)
+    ? { ...placement, turn: turn - FULL_TURN * Math.round(turn / FULL_TURN) }
+    : placement;
+};
+
+/**
+ * Stands a model centred on the ground at height 1, or lower if it is long. Scale the model, then
+ * add the offset. Null for a model with nothing to see.
+ *
+ * @param {Bounds} bounds In the model's own units.
+ * @returns {{scale: number, offset: [number, number, number]} | null}
+ */
+export function fitModel({ min, max }) {
+  const size = Math.max(max[1] - min[1], Math.max(max[0] - min[0], max[2] - min[2]) / LONGEST);
+  const scale = 1 / size;
+  if (!usable(...min, ...max, scale) || scale <= 0) return null;
+  return {
+    scale,
+    offset: [(-scale * (min[0] + max[0])) / 2, -scale * min[1], (-scale * (min[2] + max[2])) / 2],
+  };
+}
