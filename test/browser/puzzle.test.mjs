@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { badSwap, goodSwap } from '../support/puzzleMoves.mjs';
 import { audit } from './audit.mjs';
 import { onboard, press, see } from './fan.mjs';
-import { eventually, headRow, openApp } from './harness.mjs';
+import { eventually, headRow, openApp, touchDrag } from './harness.mjs';
 import { cells, centreOf, figure, labels, swipe, turnEnded } from './puzzleFan.mjs';
 
 async function openPuzzle(t, options) {
@@ -47,15 +47,13 @@ test('acceptance 6: twenty swipes end in a score, a best and XP', async (t) => {
 
 test('a finger swaps without scrolling the page, which scrolls beside the board', async (t) => {
   const viewport = { width: 320, height: 480 };
-  const { page, context } = await openPuzzle(t, { viewport, hasTouch: true, isMobile: true });
-  const devtools = await context.newCDPSession(page);
-  async function dragUp({ x, y }) {
-    const send = (type, touchPoints) =>
-      devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
-    await send('touchStart', [{ x, y }]);
-    for (let step = 1; step <= 6; step++) await send('touchMove', [{ x, y: y - 12 * step }]);
-    await send('touchEnd', []);
-  }
+  const { page } = await openPuzzle(t, {
+    viewport,
+    hasTouch: true,
+    isMobile: true,
+    reducedMotion: 'reduce',
+  });
+  const dragUp = ({ x, y }) => touchDrag(page, { x, y }, { x, y: y - 72 }, 6);
   const scrolled = () => page.getByTestId('puzzle-page').evaluate((it) => it.scrollTop > 0);
 
   await dragUp(await centreOf(page, 35));
