@@ -63,6 +63,11 @@ export async function moveFile(from, to) {
   state.files.delete(from);
 }
 
+export async function copyFile(from, to) {
+  if (Platform.OS === 'ios' && isPresent(to)) throw failure('EEXIST', to);
+  await writeFile(to, await readFile(from, 'base64'), 'base64');
+}
+
 export async function unlink(path) {
   if (!isPresent(path)) throw failure('ENOENT', path);
   if (isStopped()) throw failure('EIO', path);

@@ -4,6 +4,7 @@ import { FakeXMLHttpRequest } from '../fakes/network';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('../fakes/fs'));
 jest.mock('@react-native-async-storage/async-storage', () => require('../fakes/asyncStorage'));
+jest.mock('@react-native-camera-roll/camera-roll', () => require('../fakes/cameraRoll'));
 jest.mock('@react-native-community/datetimepicker', () => require('../fakes/dateTimePicker'));
 jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () =>
   require('../fakes/netInfo'),
@@ -14,6 +15,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-share', () => require('../fakes/share'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
 // The carousel passes Reanimated dependency lists, which it warns of on every render, and a
@@ -26,9 +28,11 @@ console.warn = (message, ...rest) => {
 globalThis.XMLHttpRequest = FakeXMLHttpRequest;
 
 export { control as storage } from '../fakes/asyncStorage';
+export { control as album } from '../fakes/cameraRoll';
 export { control as picker } from '../fakes/dateTimePicker';
 export { control as disk } from '../fakes/fs';
 export { control as connection } from '../fakes/netInfo';
 export { control as network } from '../fakes/network';
 export { control as tray } from '../fakes/notifyKit';
-export { control as permission } from '../fakes/permissions';
+export { camera as cameraPermission, control as permission } from '../fakes/permissions';
+export { control as shareSheet } from '../fakes/share';

@@ -53,8 +53,8 @@ const Limb = memo(
   },
 );
 
-/** @param {Omit<Showing, 'size'>} props */
-export function ViroMascot({ look, feeling, reaction, still }) {
+/** @param {Omit<Showing, 'size'> & { drawsShadow?: boolean }} props */
+export function ViroMascot({ look, feeling, reaction, still, drawsShadow = true }) {
   const { parts, shadow } = useMemo(() => meshOf(look), [look]);
   const [clock, setClock] = useState({ since: 0, now: 0 });
 
@@ -70,7 +70,7 @@ export function ViroMascot({ look, feeling, reaction, still }) {
 
   return (
     <>
-      <Shape geometry={shadow} />
+      {drawsShadow && <Shape geometry={shadow} />}
       <ViroNode
         key={look.stage}
         position={[0, GROUND + pose.lift, 0]}

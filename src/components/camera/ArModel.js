@@ -1,0 +1,62 @@
+import { Viro3DObject } from '@reactvision/react-viro/dist/components/Viro3DObject';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { readModel } from '../../services/platform/readModel';
+import { fitModel } from '../../utils/camera/placement';
+import { gltfBounds } from './gltfBounds';
+
+/** Viro has no decoder for these, and a model that requires one has no plain meshes. */
+const COMPRESSION = /draco|meshopt|quantization|basisu/;
+
+/** @param {string} uri */
+async function inspect(uri) {
+  const gltf = await readModel(uri);
+  const fit = fitModel(gltfBounds(gltf));
+  if (!fit || COMPRESSION.test(gltf.extensionsRequired ?? '')) throw new Error('Unusable model');
+  /** @type {{name?: string}[]} */
+  const clips = gltf.animations ?? [];
+  return { ...fit, clip: clips.find(({ name = '' }) => /idle/i.test(name)) ?? clips[0] };
+}
+
+/** A GLB file, one unit tall and standing on the origin. Give each file its own `key`. */
+export const ArModel = memo(
+  /** @param {{uri: string, onShown: () => void, onFailed: () => void}} props */
+  function ArModel({ uri, onShown, onFailed }) {
+    const [model, setModel] = useState(
+      /** @type {Awaited<ReturnType<typeof inspect>> | null} */ (null),
+    );
+    const [outcome, setOutcome] = useState(/** @type {'shown' | 'failed' | null} */ (null));
+    const source = useMemo(() => ({ uri }), [uri]);
+    const still = useReducedMotion();
+    const reported = useRef(outcome);
+
+    useEffect(() => {
+      inspect(uri).then(setModel, () => setOutcome('failed'));
+    }, [uri]);
+
+    useEffect(() => {
+      if (reported.current === outcome) return;
+      reported.current = outcome;
+      (outcome === 'shown' ? onShown : onFailed)();
+    }, [outcome, onShown, onFailed]);
+
+    if (!model || outcome === 'failed') return null;
+    const { scale, offset, clip } = model;
+    return (
+      <Viro3DObject
+        type="GLB"
+        source={source}
+        position={offset}
+        scale={[scale, scale, scale]}
+        animation={
+          clip && outcome === 'shown' && !still
+            ? { name: clip.name, run: true, loop: true }
+            : undefined
+        }
+        // On iOS a failed load also ends, just before its error.
+        onLoadEnd={() => setOutcome((known) => known ?? 'shown')}
+        onError={() => setOutcome('failed')}
+      />
+    );
+  },
+);
