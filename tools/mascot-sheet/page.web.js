@@ -20,7 +20,7 @@ function Picture({ cell }) {
   if (!draw) return <FlatMascot {...showing} look={look} size={size} still />;
 
   const now = reaction ? REACTIONS[reaction.kind].duration / 3 : 0;
-  draw(look, poseAt({ ...showing, still: false, since: now, now }), size * 2);
+  draw(look, { ...poseAt({ ...showing, still: false, since: now, now }), ...cell.view }, size * 2);
   return <img src={canvas.toDataURL()} width={size} height={size} alt="" />;
 }
 

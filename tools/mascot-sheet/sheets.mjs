@@ -8,6 +8,7 @@
  * @property {Feeling} feeling
  * @property {string} ground
  * @property {ReactionKind} [reaction] Caught a third of the way through.
+ * @property {{ turn: number, tilt?: number, lift?: number }} [view] Seen from another side, in 3D only.
  *
  * @typedef {{ columns: number, size: number, cells: Cell[] }} Sheet
  */
@@ -39,6 +40,12 @@ const everySeed = (grownWith) => ({
   })),
 });
 
+/** Round from the front to the back. The last is tipped over to be seen from above. */
+const VIEWS = [
+  ...[0, 0.8, Math.PI / 2, 2.3, Math.PI, 4.1, 5].map((turn) => ({ turn })),
+  { turn: Math.PI / 2, tilt: 1.1, lift: 0.4 },
+];
+
 /** @type {Record<string, Sheet>} */
 export const SHEETS = {
   egg: everySeed(() => []),
@@ -61,6 +68,19 @@ export const SHEETS = {
         ...REACTIONS.map((reaction) => ({ ...mascot, feeling: FEELINGS[1], reaction })),
       ];
     }),
+  },
+  turnaround: {
+    columns: VIEWS.length,
+    size: 240,
+    cells: [0, 1, 2, 2, 3, 3, 3, 3].flatMap((growths, row) =>
+      VIEWS.map((view) => ({
+        seed: SEEDS[row],
+        grownWith: Array(growths).fill(TRAITS[row % 4]),
+        feeling: FEELINGS[1],
+        ground: '#8f9bc4',
+        view,
+      })),
+    ),
   },
   growth: {
     columns: 8,

@@ -6,11 +6,11 @@ const SQUARENESS = 0.16;
 /**
  * Where a direction from the ball's centre meets its surface.
  *
- * @param {Pick<Ball, 'centre' | 'radii' | 'taper'>} ball
+ * @param {Pick<Ball, 'centre' | 'radii' | 'taper' | 'jaw'>} ball
  * @param {Vector} direction
  * @returns {Vector}
  */
-export function surfacePoint({ centre, radii, taper }, direction) {
+export function surfacePoint({ centre, radii, taper, jaw }, direction) {
   const x = direction[0];
   const y = direction[1];
   const girth = 1 - taper * y;
@@ -19,7 +19,7 @@ export function surfacePoint({ centre, radii, taper }, direction) {
   return [
     centre[0] + radii[0] * x * girth * fullness,
     centre[1] + radii[1] * y * fullness,
-    centre[2] + radii[2] * direction[2] * girth,
+    centre[2] + radii[2] * direction[2] * girth + (y < 0 ? jaw * y * y : 0),
   ];
 }
 

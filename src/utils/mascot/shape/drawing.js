@@ -82,10 +82,12 @@ export function mascotDrawing(look, pose) {
   const { head, body, puffs } = mascotFigure(look);
   const face = [...eyeMarks(look, head, pose.eyes), ...mouthMarks(look, head, pose.mouth)];
   return [
-    { z: head.centre[2], layers: ballLayers(head, face) },
-    ...(body ? [{ z: body.centre[2], layers: ballLayers(body, []) }] : []),
-    ...puffs.map((puff) => ({ z: puff.z, layers: puffLayers(puff, pose) })),
+    { order: head.order, layers: ballLayers(head, face) },
+    ...(body ? [{ order: body.order, layers: ballLayers(body, []) }] : []),
+    ...puffs
+      .filter(({ unseen }) => !unseen)
+      .map((puff) => ({ order: puff.order, layers: puffLayers(puff, pose) })),
   ]
-    .sort((a, b) => a.z - b.z)
+    .sort((a, b) => a.order - b.order)
     .flatMap(({ layers }) => layers);
 }

@@ -1,9 +1,11 @@
+import { plane, restingOn } from './depth';
 import { cheekMarks } from './face';
 import { birthmark, pinPuffs } from './keepsakes';
-import { armPuffs, crestPuffs, earPuffs, footPuffs, tailPuffs } from './limbs';
-import { bellyMarkings, headMarkings, hemMarkings, maskMarkings } from './markings';
+import { armPuffs, crestPuffs, earPuffs, footPuffs } from './limbs';
+import { backMarkings, bellyMarkings, headMarkings, hemMarkings, maskMarkings } from './markings';
 import { regaliaPuffs } from './regalia';
 import { GROUND } from './staging';
+import { tailPuffs } from './tail';
 
 /** @import { Look } from '../look' */
 /** @import { Ball, Puff } from './types' */
@@ -32,7 +34,11 @@ function headOf(look) {
     radii: [across, up, across * 0.86],
     taper: look.stage === 'egg' ? 0.08 + look.body.taper / 2 : look.body.taper,
     colour: look.colours.coat,
+    // An adult's chin must come in front of its collar.
+    jaw: look.stage === 'adult' ? 0.19 : 0,
+    order: 0,
     marks: [],
+    backMarks: backMarkings(look),
   };
   const below = { egg: hemMarkings, baby: () => [], child: bellyMarkings, adult: () => [] }[
     look.stage
@@ -67,7 +73,7 @@ export function mascotFigure(look) {
         puffs: [
           ...crestPuffs(look, head, 1),
           ...earPuffs(look, head, 0.85),
-          ...footPuffs(look, { x: 0.24, y: GROUND + 0.06, z: 0.4, scale: 0.8 }),
+          ...footPuffs(look, { x: 0.24, y: GROUND + 0.06, order: 0.4, scale: 0.8 }, 0.28),
         ],
       };
     case 'child':
@@ -81,21 +87,25 @@ export function mascotFigure(look) {
           ...armPuffs(look, {
             x: head.radii[0] * 0.68,
             y: GROUND + 0.34,
-            z: 0.46,
+            order: 0.46,
+            depth: restingOn(head, head.radii[0] * 0.6, GROUND + 0.31, 0.062),
             angle: 2.2,
             scale: 0.92,
           }),
-          ...footPuffs(look, { x: 0.25, y: GROUND + 0.07, z: 0.38, scale: 1 }),
+          ...footPuffs(look, { x: 0.25, y: GROUND + 0.07, order: 0.38 }, 0.26),
         ],
       };
     case 'adult': {
       /** @type {Ball} */
       const body = {
-        centre: [0, GROUND + 0.31, -0.22],
-        radii: [0.3 * look.body.width, 0.28, 0.13],
+        centre: [0, GROUND + 0.31, -0.08],
+        radii: [0.3 * look.body.width, 0.28, 0.22],
         taper: 0.16,
+        jaw: 0,
+        order: -0.22,
         colour: look.colours.coat,
         marks: bellyMarkings(look),
+        backMarks: [],
       };
       return {
         head,
@@ -109,10 +119,11 @@ export function mascotFigure(look) {
           ...armPuffs(look, {
             x: 0.23 * look.body.width,
             y: GROUND + 0.36,
-            z: -0.08,
+            order: -0.08,
+            depth: plane(0.095, { x: 0.23 * look.body.width, perX: -0.5 }),
             angle: -2.35,
           }),
-          ...footPuffs(look, { x: 0.16, y: GROUND + 0.07, z: -0.04, scale: 0.95 }),
+          ...footPuffs(look, { x: 0.16, y: GROUND + 0.07, order: -0.04, scale: 0.95 }, 0.11),
         ],
       };
     }

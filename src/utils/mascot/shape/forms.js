@@ -110,6 +110,18 @@ export const crescent = (radius) =>
     return [(radius - thickness) * cos(angle), (radius - thickness) * sin(angle), thickness];
   }, 14);
 
+/** @type {(radius: number, thickness: number) => Form} Rises from the root and curls in. */
+export const spiral = (radius, thickness) =>
+  sweep((along) => {
+    const angle = 3.9 - along * 5.4;
+    const reach = radius * (1.25 - 0.8 * along);
+    return [
+      radius * 0.9 + reach * cos(angle),
+      radius * 0.75 + reach * sin(angle),
+      thickness * (1 - 0.52 * along),
+    ];
+  }, 20);
+
 /**
  * Scales, turns anticlockwise, moves, and last mirrors to the left if `side` is -1.
  *

@@ -1,4 +1,6 @@
+import { attach } from './attach';
 import { rimPoint } from './ball';
+import { restingOn } from './depth';
 import { onFace } from './face';
 import {
   bothSides,
@@ -12,13 +14,12 @@ import {
   star,
   rounded,
 } from './forms';
-import { attach } from './limbs';
 import * as paint from './paints';
 
 /** @import { Look } from '../look' */
 /** @import { Trait } from '../growth' */
 /** @import { Ball, Form, Mark, Puff } from './types' */
-/** @import { Piece } from './limbs' */
+/** @import { Piece } from './attach' */
 
 /** @type {Record<Trait, () => [badge: Form, ground: string, sign: Form, signColour: string]>} */
 const BIRTHMARKS = {
@@ -85,7 +86,8 @@ export function pinPuffs(look, head) {
   return attach(PINS[trait](), {
     x: x - 0.03,
     y: y - 0.04,
-    z: 0.33,
+    order: 0.33,
+    depth: restingOn(head, x - 0.07, y - 0.08, 0.03),
     angle: -0.55,
     side: -look.side,
   });

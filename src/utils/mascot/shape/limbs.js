@@ -1,30 +1,12 @@
+import { attach } from './attach';
 import { rimPoint } from './ball';
-import { bothSides, curve, flower, heart, oval, place, sparkle, star, sweep } from './forms';
+import { plane } from './depth';
+import { bothSides, curve, heart, oval, place, sparkle, spiral } from './forms';
 import { LEAF, MOONLIGHT, ROSE } from './paints';
 
 /** @import { Look } from '../look' */
-/** @import { Ball, Joint, Puff } from './types' */
-/** @typedef {Pick<Puff, 'form' | 'colour' | 'lining'>} Piece Drawn upright from its root. */
-
-/**
- * Fixes pieces to the body, each in front of the one before.
- *
- * @param {Piece[]} pieces
- * @param {{ x: number, y: number, z: number, angle?: number, scale?: number, side?: number, joint?: Joint['name'] }} root
- * @returns {Puff[]}
- */
-export const attach = (pieces, { z, joint, ...root }) =>
-  pieces.map((piece, index) => {
-    const side = root.side ?? 1;
-    // An arm folded inwards is raised by turning the other way.
-    const hand = joint === 'arms' && (root.angle ?? 0) > 0 ? -1 : 1;
-    return {
-      ...piece,
-      form: place(piece.form, root),
-      z: z + index * 0.035,
-      joint: joint && { name: joint, side: side * hand, x: root.x * side, y: root.y },
-    };
-  });
+/** @import { Piece, Root } from './attach' */
+/** @import { Ball, Puff } from './types' */
 
 /** @type {(look: Look) => { root: number, lean: number, pieces: Piece[] }} */
 function earOf({ ears, colours }) {
@@ -112,7 +94,9 @@ export function earPuffs(look, head, scale) {
     attach(pieces, {
       x,
       y,
-      z: -0.15,
+      order: -0.15,
+      depth: plane(-0.17),
+      plump: 0.62,
       angle: -lean - spread,
       scale: scale * size,
       side,
@@ -157,91 +141,34 @@ function crestOf({ crest, colours }) {
   }
 }
 
-/** @type {(radius: number, thickness: number) => Puff['form']} Rises from the root and curls in. */
-const spiral = (radius, thickness) =>
-  sweep((along) => {
-    const angle = 3.9 - along * 5.4;
-    const reach = radius * (1.25 - 0.8 * along);
-    return [
-      radius * 0.9 + reach * Math.cos(angle),
-      radius * 0.75 + reach * Math.sin(angle),
-      thickness * (1 - 0.52 * along),
-    ];
-  }, 20);
-
 /** @type {(look: Look, head: Ball, scale: number) => Puff[]} */
 export function crestPuffs(look, head, scale) {
   const [x, y] = rimPoint(head, 0);
   const { side, crest } = look;
-  return attach(crestOf(look), { x, y, z: -0.12, angle: crest.lean, scale, side, joint: 'crest' });
-}
-
-/** @type {(look: Look) => Piece[]} */
-function tailOf({ tail, colours }) {
-  switch (tail) {
-    case 'puff':
-      return [{ colour: colours.cream, form: place(flower(0.135, 7, 0.16), { x: 0.07, y: 0.02 }) }];
-    case 'plume':
-      return [
-        {
-          colour: colours.marking,
-          form: curve([-0.04, -0.02, 0.04], [0.2, -0.02, 0.2], [0.2, 0.25, 0.022], 14),
-        },
-      ];
-    case 'curl':
-      return [
-        { colour: colours.marking, form: place(spiral(0.105, 0.055), { angle: -0.5, y: 0.01 }) },
-      ];
-    case 'comet':
-      return [
-        {
-          colour: colours.coat,
-          form: curve([-0.04, -0.02, 0.04], [0.16, -0.04, 0.03], [0.18, 0.13, 0.022]),
-        },
-        {
-          colour: colours.accent,
-          form: place(star(0.115, 5, 0.42), { x: 0.18, y: 0.16, angle: -0.2 }),
-        },
-      ];
-  }
-}
-
-/** @type {(look: Look, body: Ball, scale: number, root: number) => Puff[]} */
-export function tailPuffs(look, body, scale, root) {
-  const [x, y, z] = rimPoint(body, root);
-  return attach(tailOf(look), {
-    x: x - 0.02,
+  return attach(crestOf(look), {
+    x,
     y,
-    z: z - 0.09,
+    order: -0.12,
+    depth: plane(-0.08),
+    plump: 0.85,
+    angle: crest.lean,
     scale,
-    side: look.side,
-    joint: 'tail',
+    side,
+    joint: 'crest',
   });
 }
 
-/** @type {(look: Look, root: { x: number, y: number, z: number, angle: number, scale?: number }) => Puff[]} */
-export const armPuffs = ({ colours }, root) =>
-  bothSides((side) =>
-    attach(
-      [
-        {
-          colour: colours.coat,
-          form: curve([0, 0, 0.072], [0, 0.05, 0.078], [0, 0.1, 0.068], 3),
-        },
-      ],
-      {
-        ...root,
-        side,
-        joint: 'arms',
-      },
-    ),
+/** @type {(look: Look, root: Root) => Puff[]} */
+export function armPuffs({ colours }, root) {
+  const form = curve([0, 0, 0.072], [0, 0.05, 0.078], [0, 0.1, 0.068], 3);
+  return bothSides((side) =>
+    attach([{ colour: colours.coat, form }], { ...root, side, plump: 0.9, joint: 'arms' }),
   );
+}
 
-/** @type {(look: Look, root: { x: number, y: number, z: number, scale: number }) => Puff[]} */
-export const footPuffs = ({ colours, ears }, root) =>
-  bothSides((side) =>
-    attach([{ colour: ears.marked ? colours.marking : colours.coat, form: oval(0.125, 0.082) }], {
-      ...root,
-      side,
-    }),
-  );
+/** @type {(look: Look, root: Omit<Root, 'depth'>, z: number) => Puff[]} Their toes tip up. */
+export function footPuffs({ colours, ears }, root, z) {
+  const foot = { colour: ears.marked ? colours.marking : colours.coat, form: oval(0.125, 0.082) };
+  const depth = plane(z, { ...root, perX: -0.3, perY: 0.6 });
+  return bothSides((side) => attach([foot], { ...root, side, depth, plump: 1.35 }));
+}

@@ -125,6 +125,16 @@ export function hemMarkings({ colours, pattern }) {
   ];
 }
 
+/** @type {(look: Look) => Mark[]} Scattered marks come again behind. Large ones wrap round. */
+export function backMarkings(look) {
+  const isScattered = ['stars', 'spots', 'stripes'].includes(look.pattern.kind);
+  const hemDots = look.stage === 'egg' ? hemMarkings(look).filter(({ layer }) => layer === 3) : [];
+  return [...(isScattered ? headMarkings(look) : []), ...hemDots].map((front) => ({
+    ...front,
+    at: [front.at[0] + PI, front.at[1]],
+  }));
+}
+
 /** @type {(look: Look) => Mark[]} */
 export const bellyMarkings = ({ colours, stage }) => [
   stage === 'adult'

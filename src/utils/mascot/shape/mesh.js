@@ -32,6 +32,9 @@ const MOUTHS = ['resting', 'laughing', 'drooling', 'frowning'];
 const SHADOW_BANDS = 16;
 const BEHIND_EVERYTHING = -1.2;
 
+/** @type {(a: Vector, b: Vector) => boolean} */
+const isApart = (a, b) => Math.abs(a[0] - b[0]) + Math.abs(a[1] - b[1]) > 1e-9;
+
 /** @type {(surfaces: Surface[], origin: Vector) => Geometry} */
 function geometryOf(surfaces, origin) {
   /** @type {Vector[]} */
@@ -47,20 +50,20 @@ function geometryOf(surfaces, origin) {
     submeshes.set(key, submesh);
     rings.forEach((ring, row) => {
       const start = vertices.length;
-      ring.forEach(([position, normal], index) => {
+      for (const [position, normal] of ring) {
         vertices.push([position[0] - origin[0], position[1] - origin[1], position[2] - origin[2]]);
         normals.push(normal);
-        if (row === 0) return;
+      }
+      if (row === 0) return;
+      ring.forEach((_, index) => {
         const here = start + index;
         const next = start + ((index + 1) % ring.length);
-        submesh.indices.push(
-          here - ring.length,
-          here,
-          next,
-          here - ring.length,
-          next,
-          next - ring.length,
-        );
+        const [hereBefore, nextBefore] = [here - ring.length, next - ring.length];
+        // Where a ring closes to a point, half of the triangles would have no area.
+        if (isApart(vertices[here], vertices[next])) submesh.indices.push(hereBefore, here, next);
+        if (isApart(vertices[hereBefore], vertices[nextBefore])) {
+          submesh.indices.push(hereBefore, next, nextBefore);
+        }
       });
     });
   }

@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import chunk from 'lodash/chunk';
+import sum from 'lodash/sum';
 import { TRAITS } from '../growth';
 import { mascotLook } from '../look';
 import { mascotDrawing } from './drawing';
@@ -60,7 +62,37 @@ it('is well formed, and light enough for a phone', () => {
           true,
         );
       }
-      expect(geometries.flatMap(({ vertices }) => vertices).length).toBeLessThan(12_000);
+      expect(geometries.flatMap(({ vertices }) => vertices).length).toBeLessThan(21_000);
+    }),
+    { numRuns: 12 },
+  );
+});
+
+/** Each triangle's area as seen along an axis: positive if it faces that way, else negative. */
+const areasAlong = (axis, { vertices, submeshes }, isWanted) =>
+  submeshes
+    .filter(({ material }) => isWanted(material))
+    .flatMap(({ indices }) => chunk(indices, 3))
+    .map((corners) => {
+      const [a, b, c] = corners.map((corner) => vertices[corner]);
+      const [u, v] = [(axis + 1) % 3, (axis + 2) % 3];
+      return ((b[u] - a[u]) * (c[v] - a[v]) - (b[v] - a[v]) * (c[u] - a[u])) / 2;
+    });
+
+it('has limbs that are closed and thick from every side, and a head with a back', () => {
+  fc.assert(
+    fc.property(looks, (look) => {
+      const [trunk, ...others] = mascotMesh(look).parts;
+      for (const axis of [0, 1, 2]) {
+        for (const { geometry } of others.filter(({ joint }) => joint)) {
+          const areas = areasAlong(axis, geometry, ({ lit }) => lit);
+          // A closed surface shows as much from one side as from the opposite one.
+          expect(sum(areas)).toBeCloseTo(0, 6);
+          expect(sum(areas.filter((area) => area > 0))).toBeGreaterThan(0.001);
+        }
+      }
+      const coat = areasAlong(2, trunk.geometry, ({ colour }) => colour === look.colours.coat);
+      expect(-sum(coat.filter((area) => area < 0))).toBeGreaterThan(0.5);
     }),
     { numRuns: 12 },
   );

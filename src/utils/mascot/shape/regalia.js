@@ -1,10 +1,11 @@
+import { BADGE_DEPTH, attach } from './attach';
+import { bowed, plane, skinDepth } from './depth';
 import { bothSides, curve, heart, oval, place, rounded, sparkle } from './forms';
-import { attach } from './limbs';
 import * as paint from './paints';
 
 /** @import { Trait } from '../growth' */
 /** @import { Look } from '../look' */
-/** @import { Piece } from './limbs' */
+/** @import { Piece } from './attach' */
 /** @import { Ball, Form, Puff } from './types' */
 
 const { PI, abs, atan2, sin } = Math;
@@ -80,20 +81,51 @@ const openBook = () => [
   ]),
 ];
 
+/** @type {(colour: string, body: Ball) => Puff[]} In two halves, which meet at the shoulders. */
+function collarPuffs(colour, body) {
+  const y = body.centre[1] + 0.09;
+  const form = curve([-0.2, 0.04, 0.045], [0, -0.05, 0.055], [0.2, 0.04, 0.045]);
+  return [1, -1].flatMap((face) => {
+    const middle = plane(skinDepth(body, 0, y, face) + 0.03 * face, { y, perY: -0.45 * face });
+    const depth = bowed(middle, -0.8 * face);
+    return attach([{ form, colour }], {
+      x: 0,
+      y,
+      order: -0.04,
+      depth,
+      plump: 0.7,
+      unseen: face < 0,
+    });
+  });
+}
+
+/** @type {(pieces: Piece[], body: Ball, isCape: boolean) => Puff[]} */
+function wingPuffs(pieces, body, isCape) {
+  const [x, y, order] = [0.2, body.centre[1] + 0.02, body.order - 0.23];
+  const shoulder = skinDepth(body, x, y, -1) - BADGE_DEPTH * (pieces.length - 1);
+  const depth = isCape
+    ? bowed(plane(skinDepth(body, 0, y, -1) - 0.04, { y, perY: 0.35 }), 0.2)
+    : plane(shoulder, { x, perX: -0.5 });
+  const wings = bothSides((side) => attach(pieces, { x, y, order, depth, side, joint: 'wings' }));
+  if (!isCape) return wings;
+  const back = { ...pieces[0], form: rounded(0.2, 0.165) };
+  const overlap = (/** @type {number} */ atX, /** @type {number} */ atY) => depth(atX, atY) - 0.025;
+  return [...wings, ...attach([back], { x: 0, y: y - 0.06, order, depth: overlap, unseen: true })];
+}
+
 /** @type {(look: Look, body: Ball) => Puff[]} The third trait gives a collar, and wings or a cape. */
-export function regaliaPuffs(look, { centre: [, y, z] }) {
+export function regaliaPuffs(look, body) {
   const trait = look.keepsakes[2];
   const { collar, wing } = REGALIA[trait];
-  const scarf = curve([-0.2, 0.04, 0.045], [0, -0.05, 0.055], [0.2, 0.04, 0.045]);
+  const y = body.centre[1];
   const charm = { form: sparkle(0.08), colour: paint.MOONLIGHT };
+  const chest = { x: 0, order: 0, depth: plane(skinDepth(body, 0, y) + 0.04, { y, perY: 0.25 }) };
 
   return [
-    ...bothSides((side) =>
-      attach(wing(), { x: 0.2, y: y + 0.02, z: z - 0.23, side, joint: 'wings' }),
-    ),
-    ...attach([{ form: scarf, colour: collar }], { x: 0, y: y + 0.09, z: -0.04 }),
+    ...wingPuffs(wing(), body, trait === 'reader'),
+    ...collarPuffs(collar, body),
     ...(trait === 'reader'
-      ? attach(openBook(), { x: 0, y: y - 0.085, z: 0, scale: 0.9 })
-      : attach([charm], { x: 0, y: y + 0.02, z: 0 })),
+      ? attach(openBook(), { ...chest, y: y - 0.085, scale: 0.9, depth: plane(0.19) })
+      : attach([charm], { ...chest, y: y + 0.02 })),
   ];
 }

@@ -1,3 +1,7 @@
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import meanBy from 'lodash/meanBy';
+import { BADGE_DEPTH } from './attach';
 import { surfacePoint, wrapAt } from './ball';
 import { LINING, OUTLINE } from './figure';
 import { oval } from './forms';
@@ -14,17 +18,16 @@ import { oval } from './forms';
 
 const { PI, asin, ceil, cos, hypot, max, min, sign, sin } = Math;
 
-/** Rings are given by their angle from the front. The mascot never turns far, so it has no back. */
-const BALL_RINGS = [0, 0.26, 0.52, 0.78, 1.04, 1.3, PI / 2, 1.84, 2.1];
-const HULL_RINGS = [2.3, 2.05, 1.8, PI / 2, 1.34, 1.1];
+/** Rings are given by their angle from the front. */
+const BALL_RINGS = Array.from({ length: 13 }, (_, ring) => (ring * PI) / 12);
 const LINING_RING = asin(LINING);
-const PUFF_RINGS = [LINING_RING, 1.08, PI / 2];
-const BALL_RIBS = 56;
-const PUFF_DEPTH = 0.03;
+const PLUMP_RINGS = [0, LINING_RING, 1.08, PI / 2, PI - 1.08, PI - LINING_RING, PI];
+const BADGE_RINGS = [0, 0.9, PI / 2, PI - 0.9, PI];
+const BALL_RIBS = 48;
 /** A mark's flat triangles dip into the ball between rings, by less than it is raised. */
 const MARK_RING_GAP = 0.19;
 const MARK_SWELL = 0.005;
-const MARK_RISE = 0.012;
+const MARK_RISE = 0.007;
 
 /** @type {(colour: string, lit: boolean) => Material} */
 const solid = (colour, lit) => ({ colour, lit, opacity: 1 });
@@ -56,7 +59,7 @@ function ballRings(ball, angles) {
 /** @type {(ball: Ball, mark: Mark, lit: boolean) => Surface} */
 export function markSurface(ball, { form, colour, at, layer }, lit) {
   const directionOf = wrapAt(at);
-  const host = swollen(ball, MARK_SWELL * min(layer, 2) * ball.radii[0] - OUTLINE / 2);
+  const host = swollen(ball, MARK_SWELL * min(layer, 3) * ball.radii[0] - OUTLINE / 2);
   const gaps = ceil(
     max(...form.map((rib) => hypot(rib[2] - rib[0], rib[3] - rib[1]))) / MARK_RING_GAP,
   );
@@ -68,7 +71,7 @@ export function markSurface(ball, { form, colour, at, layer }, lit) {
         rib[1] + (rib[3] - rib[1]) * reach,
       );
       const position = surfacePoint(host, direction);
-      // Raised towards the viewer, so that layers stack without spilling over the outline.
+      // Raised to the front or back, so that layers stack without spilling over the outline.
       position[2] +=
         MARK_RISE * layer * ball.radii[2] * sign(direction[2]) * Math.sqrt(Math.abs(direction[2]));
       return /** @type {Vertex} */ ([position, direction]);
@@ -77,17 +80,23 @@ export function markSurface(ball, { form, colour, at, layer }, lit) {
   return { rings, material: solid(colour, lit) };
 }
 
+/** @type {(rings: Vertex[][], ink: string) => Surface} Inside out, so it shows only round the edge. */
+const outline = (rings, ink) => ({ rings: [...rings].reverse(), material: solid(ink, false) });
+
+/** @type {(inner: Ball, outer: Ball) => Vertex[][]} Carries the outline across a collar. */
+function chinRings(inner, outer) {
+  const [[skin], [edge]] = [ballRings(inner, [PI / 2]), ballRings(outer, [PI / 2])];
+  return [skin, edge.map((vertex, rib) => (vertex[1][1] < -0.8 ? vertex : skin[rib]))];
+}
+
 /** @type {(ball: Ball, ink: string) => Surface[]} */
 export function ballSurfaces(ball, ink) {
   const [inner, outer] = [swollen(ball, -OUTLINE / 2), swollen(ball, OUTLINE * 0.6)];
-  const brim = [swollen(ball, -OUTLINE), outer].flatMap((edge) => ballRings(edge, [PI / 2]));
   return [
     { rings: ballRings(inner, BALL_RINGS), material: solid(ball.colour, true) },
-    // A larger copy turned inside out shows only round the edge, and outlines it from any angle.
-    { rings: ballRings(outer, HULL_RINGS), material: solid(ink, false) },
-    // The brim carries the outline across whatever is close behind.
-    { rings: brim, material: solid(ink, false) },
-    ...ball.marks.map((mark) => markSurface(ball, mark, true)),
+    outline(ballRings(outer, BALL_RINGS), ink),
+    ...(ball.jaw ? [{ rings: chinRings(inner, outer), material: solid(ink, false) }] : []),
+    ...[...ball.marks, ...ball.backMarks].map((mark) => markSurface(ball, mark, true)),
   ];
 }
 
@@ -99,33 +108,45 @@ const edgeNormals = (form) =>
     return unit(after[3] - before[3], before[2] - after[2], 0);
   });
 
+/** @type {(puff: Puff) => number[]} Ribs from one point of the spine share one, which closes it. */
+function halfThicknesses({ form, plump }) {
+  const spineOf = (/** @type {Form[number]} */ rib) => `${rib[0]} ${rib[1]}`;
+  const widths = mapValues(groupBy(form, spineOf), (ribs) =>
+    meanBy(ribs, (rib) => hypot(rib[2] - rib[0], rib[3] - rib[1])),
+  );
+  return form.map((rib) =>
+    plump ? plump * widths[spineOf(rib)] : min(BADGE_DEPTH, widths[spineOf(rib)]),
+  );
+}
+
 /** @type {(puff: Puff, ink: string) => Surface[]} */
-export function puffSurfaces({ form, colour, lining, z }, ink) {
+export function puffSurfaces(puff, ink) {
+  const { form, colour, lining, depth, plump } = puff;
   const normals = edgeNormals(form);
+  const thicknesses = halfThicknesses(puff);
   /** @type {(angles: number[], swell: number) => Vertex[][]} */
   const rings = (angles, swell) =>
     angles.map((angle) => {
       const [reach, height] = [sin(angle), cos(angle)];
-      const offset = swell * reach ** 4;
       return form.map((rib, index) => {
         const normal = normals[index];
+        const x = rib[0] + (rib[2] - rib[0] + normal[0] * swell) * reach;
+        const y = rib[1] + (rib[3] - rib[1] + normal[1] * swell) * reach;
         return [
-          [
-            rib[0] + (rib[2] - rib[0]) * reach + normal[0] * offset,
-            rib[1] + (rib[3] - rib[1]) * reach + normal[1] * offset,
-            z + PUFF_DEPTH * height,
-          ],
+          [x, y, depth(x, y) + (thicknesses[index] + swell) * height],
           unit(normal[0] * reach * reach, normal[1] * reach * reach, height),
         ];
       });
     });
+  const angles = plump ? PLUMP_RINGS : BADGE_RINGS;
+  const [skin, hull] = [rings(angles, -OUTLINE / 2), rings(angles, OUTLINE / 2)];
+  const rim = angles.indexOf(PI / 2);
 
   return [
-    { rings: rings([0, LINING_RING], -OUTLINE / 2), material: solid(lining ?? colour, true) },
-    { rings: rings(PUFF_RINGS, -OUTLINE / 2), material: solid(colour, true) },
-    {
-      rings: [-OUTLINE / 2, OUTLINE / 2].flatMap((swell) => rings([PI / 2], swell)),
-      material: solid(ink, false),
-    },
+    ...(lining ? [{ rings: skin.slice(0, 2), material: solid(lining, true) }] : []),
+    { rings: skin.slice(lining ? 1 : 0), material: solid(colour, true) },
+    outline(hull, ink),
+    // A badge lies so close on what is behind it that only a flat brim can outline it there.
+    ...(plump ? [] : [{ rings: [skin[rim], hull[rim]], material: solid(ink, false) }]),
   ];
 }

@@ -5,6 +5,8 @@
  * @typedef {[spineX: number, spineY: number, edgeX: number, edgeY: number]} Rib
  * @typedef {Rib[]} Form A flat shape as ribs from its spine to its edge, anticlockwise.
  *
+ * @typedef {(x: number, y: number) => number} Depth The z of each point of a form.
+ *
  * @typedef {object} Joint
  * @property {'ears' | 'arms' | 'tail' | 'crest' | 'wings'} name
  * @property {number} side 1 turns anticlockwise and -1 clockwise, so that a pair moves as one.
@@ -14,7 +16,10 @@
  * @typedef {object} Puff A form stuffed like a cushion: an ear, a paw, a wing.
  * @property {Form} form
  * @property {string} colour
- * @property {number} z
+ * @property {number} order The flat drawing paints a higher one later.
+ * @property {Depth} depth Where its middle lies.
+ * @property {number} [plump] Its thickness as a share of its width. Without one it is a thin badge.
+ * @property {boolean} [unseen] It is hidden from the front, so the flat drawing leaves it out.
  * @property {string} [lining] The colour of its middle.
  * @property {Joint} [joint]
  *
@@ -29,7 +34,10 @@
  * @property {Vector} radii
  * @property {number} taper How much narrower the top is than the middle.
  * @property {string} colour
+ * @property {number} jaw How far its underside juts forward.
+ * @property {number} order As a puff's.
  * @property {Mark[]} marks
+ * @property {Mark[]} backMarks Those that the flat drawing leaves out.
  *
  * @typedef {'open' | 'pleading' | 'downcast' | 'shut' | 'smiling'} Eyes
  * @typedef {'resting' | 'laughing' | 'drooling' | 'frowning'} Mouth
