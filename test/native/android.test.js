@@ -35,13 +35,37 @@ test('with every library merged in, the app asks only for the permissions it use
   const declared = namesOf([...app['uses-permission'], ...declaredByLibraries('uses-permission')]);
   expect(declared.filter((name) => !removed.includes(name))).toEqual([
     'android.permission.ACCESS_NETWORK_STATE',
+    'android.permission.CAMERA',
     'android.permission.INTERNET',
     'android.permission.POST_NOTIFICATIONS',
     'android.permission.RECEIVE_BOOT_COMPLETED',
     'android.permission.SCHEDULE_EXACT_ALARM',
     'android.permission.VIBRATE',
     'android.permission.WAKE_LOCK',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+test('storage is asked for only up to Android 9, whatever a library declares', () => {
+  expect(app['uses-permission']).toContainEqual({
+    name: 'android.permission.WRITE_EXTERNAL_STORAGE',
+    maxSdkVersion: '28',
+    node: 'replace',
+  });
+});
+
+test('the camera and ARCore are optional, and no cloud service has a key', () => {
+  expect(app['uses-feature']).toEqual(
+    expect.arrayContaining(
+      ['camera', 'camera.autofocus', 'camera.ar'].map((feature) => ({
+        name: `android.hardware.${feature}`,
+        required: 'false',
+      })),
+    ),
+  );
+  const settings = [app, ...libraries].flatMap((each) => each.application?.['meta-data'] ?? []);
+  expect(settings).toContainEqual({ name: 'com.google.ar.core', value: 'optional' });
+  expect(namesOf(settings).filter((name) => /reactvision|API_KEY/i.test(name))).toEqual([]);
 });
 
 test('each permission that the app removes is one that a library declares', () => {

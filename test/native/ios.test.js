@@ -30,9 +30,17 @@ test('the fonts and the privacy manifest are copied into the app', () => {
   );
 });
 
-test('notifications are the only permission', () => {
-  expect(Object.keys(info).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
-  expect(readText('ios/Podfile')).toContain("setup_permissions(['Notifications'])");
+test('the only permissions are the camera, adding to the album and notifications', () => {
+  expect(Object.keys(info).filter((key) => key.endsWith('UsageDescription'))).toEqual([
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+  ]);
+  expect(readText('ios/Podfile')).toContain("setup_permissions(['Camera', 'Notifications'])");
+});
+
+test('the camera and ARKit are optional, and no cloud service has a key', () => {
+  expect(info.UIRequiredDeviceCapabilities).toEqual(['arm64']);
+  expect(Object.keys(info).filter((key) => /^(RV|GAR)/.test(key))).toEqual([]);
 });
 
 test('a release allows no plain HTTP, and declares no tracking or collection', () => {
@@ -81,11 +89,12 @@ describe('the check before a build', () => {
   });
 });
 
-test('the line of notify-kit that the Podfile patches is there, once', () => {
+test.each([
+  ['react-native-notify-kit', 'floating', 'fixed'],
+  ['@react-native-camera-roll', 'reading', 'skipping'],
+])('the line of %s that the Podfile patches is there, once', (library, ...names) => {
   const podfile = readText('ios/Podfile');
-  const source = readText(podfile.match(/node_modules\/react-native-notify-kit[^']+/)[0]);
-  const [floating, fixed] = ['floating', 'fixed'].map(
-    (name) => podfile.match(`${name} = '(.+)'`)[1],
-  );
-  expect(source.replace(fixed, floating).split(floating)).toHaveLength(2);
+  const source = readText(podfile.match(`node_modules/${library}[^']+`)[0]);
+  const [original, patched] = names.map((name) => podfile.match(`${name} = '(.+)'`)[1]);
+  expect(source.replace(patched, original).split(original)).toHaveLength(2);
 });

@@ -3,12 +3,14 @@
 
     <!-- docs/phones.md says what each is for. -->
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
+    <uses-permission android:name="android.permission.CAMERA" />
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
     <uses-permission android:name="android.permission.VIBRATE" />
     <uses-permission android:name="android.permission.WAKE_LOCK" />
+    <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28" tools:node="replace" />
 
     <!-- Libraries declare these for features that the app doesn't use. -->
     <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
@@ -17,8 +19,12 @@
     <uses-permission android:name="android.permission.NFC" tools:node="remove" />
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.RECORD_AUDIO" tools:node="remove" />
-    <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="com.oculus.permission.EYE_TRACKING" tools:node="remove" />
+
+    <!-- The store takes the first two as required by the camera permission, unless told. -->
+    <uses-feature android:name="android.hardware.camera" android:required="false" />
+    <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
+    <uses-feature android:name="android.hardware.camera.ar" android:required="false" />
 
     <!-- Viro requires these, which would hide the app from phones that it runs on. -->
     <uses-feature android:glEsVersion="0x00030000" android:required="false" tools:replace="android:required" />
@@ -35,7 +41,7 @@
       android:networkSecurityConfig="@xml/network_security_config"
       android:theme="@style/AppTheme"
       android:supportsRtl="true">
-      <!-- Viro links ARCore. The app never starts it, so the store must not install it. -->
+      <!-- Only the AR camera needs ARCore, so the store must not install it with the app. -->
       <meta-data android:name="com.google.ar.core" android:value="optional" />
 
       <activity
