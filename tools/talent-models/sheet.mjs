@@ -1,0 +1,39 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { launchChromium } from '../chromium.mjs';
+
+const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+const VIEWS = { front: 0, 'three-quarter': 40, back: 165 };
+const folder = process.argv[2];
+
+if (!folder) {
+  console.error('Usage: node tools/talent-models/sheet.mjs OUT_DIR');
+  process.exit(2);
+}
+
+const files = await readdir(path.join(ROOT, 'content/models'));
+const browser = await launchChromium();
+try {
+  const page = await browser.newPage({
+    viewport: { width: 2000, height: 1240 },
+    deviceScaleFactor: 2,
+  });
+  page.on('pageerror', (error) => console.error(error));
+  // Every request is answered from the repository, so no server is needed.
+  await page.route('**/*', (route) =>
+    route.fulfill({ path: path.join(ROOT, new URL(route.request().url()).pathname) }),
+  );
+  for (const [view, turn] of Object.entries(VIEWS)) {
+    const query = new URLSearchParams([
+      ['turn', `${turn}`],
+      ...files.map((file) => ['file', file]),
+    ]);
+    const picture = path.join(folder, `${view}.png`);
+    await page.goto(`http://localhost/tools/talent-models/sheet.html?${query}`);
+    await page.locator('canvas').screenshot({ path: picture });
+    console.log(picture);
+  }
+} finally {
+  await browser.close();
+}
