@@ -13,7 +13,7 @@ export async function findChromium() {
   return [...onPath, chromium.executablePath()].find((file) => existsSync(file));
 }
 
-/** Starts it headless, with WebGL in software and none of its own network traffic. */
+/** Starts it headless, with WebGL in software, two fake cameras and none of its own network traffic. */
 export async function launchChromium() {
   const { chromium } = await import('playwright-core');
   return chromium.launch({
@@ -23,6 +23,7 @@ export async function launchChromium() {
       '--enable-unsafe-swiftshader',
       '--disable-gpu-compositing',
       '--disable-quic',
+      '--use-fake-device-for-media-stream=device-count=2',
     ],
   });
 }

@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from './useStore';
  * A local copy of a file that the manifest names. It is loading while it has no `uri` and has not
  * `failed`. Call `reject` if the copy won't decode.
  *
- * @param {string} reference
+ * @param {string | undefined} reference Nothing is fetched without one.
  * @param {import('../services/assets/kinds').AssetKind} kind
  * @param {(fraction: number) => void} [onProgress] Must stay the same between renders.
  */
@@ -19,6 +19,7 @@ export function useAsset(reference, kind, onProgress) {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
+    if (reference === undefined) return;
     let isWanted = true;
     /** @param {string} [uri] */
     const show = (uri) => void (isWanted && setOutcome({ reference, uri, failed: !uri }));
@@ -40,7 +41,7 @@ export function useAsset(reference, kind, onProgress) {
 
   const reject = useCallback(() => {
     setOutcome({ reference, failed: true });
-    dispatch(openAssets()).drop(reference);
+    if (reference !== undefined) dispatch(openAssets()).drop(reference);
   }, [dispatch, reference]);
 
   const { uri, failed = false } = outcome.reference === reference ? outcome : {};

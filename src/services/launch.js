@@ -1,4 +1,5 @@
 import { createContentCache } from './content/cache';
+import { loadPhotoLibrary } from './photos';
 import { NewerDataError } from './saving/rows';
 import { createSaver } from './saving/saver';
 import { NO_CONTENT } from './store/contentSlice';
@@ -30,7 +31,7 @@ export async function launch(platform) {
   } catch (error) {
     return {
       problem: error instanceof NewerDataError ? 'newer' : 'unreadable',
-      erase: saver.erase,
+      erase: async () => (await loadPhotoLibrary()).eraseFanAndPhotos({ platform, saver }),
     };
   }
   const content = { ...NO_CONTENT, head: await headRead };

@@ -2,7 +2,7 @@
 
 /**
  * @typedef {{kind: 'mascot', look: import('../../utils/mascot/look').Look, still: boolean}
- *   | {kind: 'model', uri: string}} Figure A model is a GLB file in the asset cache.
+ *   | {kind: 'model', uri: string, still?: boolean}} Figure A model is a GLB file in the asset cache.
  *
  * @typedef {'starting' | 'searching' | 'ready'} Tracking Only a phone searches for a surface.
  * @typedef {'denied' | 'no-camera' | 'busy' | 'no-ar' | 'no-3d'} CameraFault
@@ -20,7 +20,7 @@
  * @property {{width: number, height: number}} size
  * @property {'back' | 'front'} facing
  * @property {(tracking: Tracking) => void} onTracking
- * @property {() => void} onFigureShown
+ * @property {() => void} onFigureShown Called again for each new figure.
  * @property {() => void} onFigureFailed The model would not load.
  * @property {(fault: CameraFault) => void} onFault
  *

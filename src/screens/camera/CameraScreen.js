@@ -1,6 +1,60 @@
-import { Screen } from '../../components/Screen';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { TapShield } from '../../components/TapShield';
+import { layout } from '../../components/tokens';
+import { useArCoreConsent } from '../../hooks/useArCoreConsent';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useAppDispatch, useFan } from '../../hooks/useStore';
+import { sweepPhotos } from '../../services/photos/library';
+import { ArCoreConsent } from './ArCoreConsent';
+import { LiveCamera } from './LiveCamera';
+import { PhotoPreview } from './PhotoPreview';
+import { RecentPhotos } from './RecentPhotos';
+import { useFreshPhoto } from './useFreshPhoto';
+import { useHardwareBack } from './useHardwareBack';
+import { usePhotoUri } from './usePhotoUri';
+import { useSetup } from './useSetup';
 
+/** @param {{photo: import('../../utils/camera/photos').Photo, onClose: () => void}} props */
+function KeptPhoto(props) {
+  return <PhotoPreview {...props} uri={usePhotoUri(props.photo.fileName)} />;
+}
+
+/** One view at a time, so the camera is off whenever its viewfinder is not on show. */
 export function CameraScreen() {
-  return <Screen title="Camera" onBack={useGoBack()} />;
+  const dispatch = useAppDispatch();
+  const setup = useSetup();
+  const arCore = useArCoreConsent();
+  const { fresh, take, close } = useFreshPhoto();
+  const [browsing, setBrowsing] = useState(false);
+  const [openId, setOpenId] = useState(/** @type {string | null} */ (null));
+  const opened = useFan(({ photos }) => photos.find(({ id }) => id === openId));
+  const exits = { onBack: useGoBack(), onRecent: () => setBrowsing(true) };
+  const stopBrowsing = () => setBrowsing(false);
+
+  useEffect(() => void dispatch(sweepPhotos()), [dispatch]);
+  useHardwareBack(browsing ? stopBrowsing : null);
+
+  function view() {
+    if (fresh) {
+      const { photo, uri } = fresh;
+      return <PhotoPreview key="fresh" {...{ photo, uri, fresh }} onClose={close} />;
+    }
+    if (opened) return <KeptPhoto key="kept" photo={opened} onClose={() => setOpenId(null)} />;
+    if (browsing)
+      return <RecentPhotos key="recent" onOpen={({ id }) => setOpenId(id)} onBack={stopBrowsing} />;
+    if (arCore.applies && !arCore.agreed)
+      return <ArCoreConsent key="consent" {...exits} onAnswer={arCore.answer} />;
+    return (
+      <LiveCamera key="live" {...exits} setup={setup} onShot={(shot) => take(shot, setup.mode)} />
+    );
+  }
+
+  const shown = view();
+  return (
+    <View style={layout.fill}>
+      {shown}
+      <TapShield view={String(shown.key)} />
+    </View>
+  );
 }

@@ -9,6 +9,8 @@
  * @property {() => Promise<CameraPermission>} request
  * @property {() => Promise<boolean>} canFlip Whether there is a front camera that can be used.
  * @property {(() => Promise<void>) | null} openSettings Null where an app can't open them.
+ * @property {(listener: () => void) => () => void} [onChange] Only in a browser, where permission
+ *   can change while the app is in front. Returns a function that stops listening.
  */
 
 /**

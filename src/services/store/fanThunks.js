@@ -1,4 +1,5 @@
 import { turnOnNotifications } from '../alarms/permission';
+import { loadPhotoLibrary } from '../photos';
 import { randomSeed } from '../randomSeed';
 import { deviceChanged } from './deviceSlice';
 import { fanActions } from './fanSlice';
@@ -17,6 +18,11 @@ export const finishOnboarding =
     if (allow) dispatch(turnOnNotifications());
     await dispatch(saveNow());
     dispatch(deviceChanged({ savingNewFan: false }));
+    // A Reset that was cut short may have left photos.
+    loadPhotoLibrary().then(
+      ({ sweepPhotos }) => dispatch(sweepPhotos()),
+      () => {},
+    );
   };
 
 /** @type {(entryId: string) => Thunk<void>} Clears the badge that an entry's alarms raised. */
@@ -35,7 +41,5 @@ export const saveNow =
     saver.save();
 
 /** @type {() => Thunk} */
-export const resetFan =
-  () =>
-  (_dispatch, _getState, { saver }) =>
-    saver.erase();
+export const resetFan = () => async (_dispatch, _getState, services) =>
+  (await loadPhotoLibrary()).eraseFanAndPhotos(services);

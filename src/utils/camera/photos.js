@@ -1,0 +1,30 @@
+import { HOUR, localDate, localTime, twoDigits } from '../dates';
+
+/** @typedef {{id: string, mode: 'mascot' | 'talent', fileName: string, takenAt: number}} Photo */
+
+/** Another tab may have kept a file and still be trying to write its record. */
+const GRACE = 24 * HOUR;
+
+/** @type {(photo: Omit<Photo, 'fileName'>, extension: string) => Photo} */
+export const withFileName = (photo, extension) => ({
+  ...photo,
+  fileName: `${photo.takenAt}-${photo.id}.${extension}`,
+});
+
+/** @param {Photo} photo "idol-fan-2027-03-01-120005.jpg" */
+export function exportName({ takenAt, fileName }) {
+  const time = localTime(takenAt).replace(':', '') + twoDigits(new Date(takenAt).getSeconds());
+  return `idol-fan-${localDate(takenAt)}-${time}.${fileName.split('.').pop()}`;
+}
+
+/**
+ * The files that no record names, apart from those that this fan has only just taken.
+ *
+ * @type {(names: string[], photos: Photo[], times: {fanSince: number, now: number}) => string[]}
+ */
+export function strayFiles(names, photos, { fanSince, now }) {
+  const recorded = new Set(photos.map(({ fileName }) => fileName));
+  /** @param {number} takenAt */
+  const isFresh = (takenAt) => takenAt >= Math.max(fanSince, now - GRACE) && takenAt <= now + GRACE;
+  return names.filter((name) => !recorded.has(name) && !isFresh(Number(name.split('-')[0])));
+}
