@@ -23,7 +23,7 @@ const ARROWS = { ArrowLeft: [-1, 0], ArrowRight: [1, 0], ArrowUp: [0, -1], Arrow
 function createInput(actions) {
   /** @type {(View | null)[]} */
   const views = [];
-  const touch = { x: 0, y: 0, swiped: false };
+  const touch = { x: 0, y: 0, swiped: false, released: false };
 
   /** @type {(cell: number, event: GestureResponderEvent) => void} */
   function follow(cell, { nativeEvent: { pageX, pageY } }) {
@@ -38,13 +38,15 @@ function createInput(actions) {
     if (target !== null) actions.current.onSwap(cell, target);
   }
 
-  /** @type {(cell: number) => object} A click also stands for Enter, Space and screen readers. */
+  /** @type {(cell: number) => object} A click with no touch is Enter, Space or a screen reader. */
   const inBrowser = (cell) => ({
-    onClick: (/** @type {MouseEvent} */ { detail }) => {
-      if (!touch.swiped || detail === 0) actions.current.onTap(cell);
+    onClick: () => {
+      if (!touch.released) actions.current.onTap(cell);
+      touch.released = false;
     },
     onFocus: () => actions.current.onFocus(cell),
     onKeyDown: (/** @type {KeyboardEvent} */ event) => {
+      touch.released = false;
       const step = ARROWS[event.key];
       if (!step || event.altKey || event.metaKey) return;
       event.preventDefault();
@@ -61,10 +63,6 @@ function createInput(actions) {
     onAccessibilityAction: () => actions.current.onTap(cell),
     onResponderStart: () => actions.current.onHold(true),
     onResponderTerminate: () => actions.current.onHold(false),
-    onResponderRelease: () => {
-      actions.current.onHold(false);
-      if (!touch.swiped) actions.current.onTap(cell);
-    },
   });
 
   return (/** @type {number} */ cell) => ({
@@ -77,6 +75,12 @@ function createInput(actions) {
       return true;
     },
     onResponderMove: (/** @type {GestureResponderEvent} */ event) => follow(cell, event),
+    // Not left to the click, which a browser withholds just after a quick swipe.
+    onResponderRelease: () => {
+      touch.released = true;
+      actions.current.onHold(false);
+      if (!touch.swiped) actions.current.onTap(cell);
+    },
     ...(Platform.OS === 'web' ? inBrowser(cell) : onPhone(cell)),
   });
 }
