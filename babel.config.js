@@ -1,5 +1,6 @@
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Hermes runs classes as they are, which makes for less bytecode.
+  presets: [['module:@react-native/babel-preset', { unstable_transformProfile: 'hermes-stable' }]],
   plugins: [
     ['transform-inline-environment-variables', { include: ['CONTENT_URL'] }],
     // Must stay last.
