@@ -37,13 +37,13 @@ export function createContentCache({ files, contentSource: { manifestUrl } }) {
   /** @param {Head} head */
   const writeHead = (head) => files.write(HEAD_FILE, JSON.stringify(head));
 
-  /** @param {string} revision */
-  async function removeAllBut(revision) {
-    const stale = (await files.list()).filter(
-      (name) => name.startsWith('part-') && !name.startsWith(`part-${revision}-`),
-    );
-    await Promise.all(stale.map((name) => files.remove(name)));
-  }
+  /** @param {(name: string) => boolean} isUnwanted Whatever it misses goes with the next revision. */
+  const removeParts = (isUnwanted) =>
+    files
+      .list()
+      .then((names) => names.filter((name) => name.startsWith('part-') && isUnwanted(name)))
+      .then((names) => Promise.all(names.map((name) => files.remove(name))))
+      .catch(() => {});
 
   return {
     readPart,
@@ -67,14 +67,20 @@ export function createContentCache({ files, contentSource: { manifestUrl } }) {
      */
     async replace(parts, details) {
       const revision = nanoid(10);
-      await Promise.all(
+      const isNew = (/** @type {string} */ name) => name.startsWith(`part-${revision}-`);
+      const writes = await Promise.allSettled(
         Object.entries(parts).map(([part, value]) =>
           files.write(fileOf(revision, part), JSON.stringify(value)),
         ),
       );
+      const failed = writes.find((write) => write.status === 'rejected');
+      if (failed) {
+        // On a nearly full device, half a revision would take the room that the fan's data needs.
+        await removeParts(isNew);
+        throw failed.reason;
+      }
       await writeHead({ ...details, format: FORMAT, manifestUrl, revision });
-      // Whatever is left behind goes with the next revision.
-      await removeAllBut(revision).catch(() => {});
+      await removeParts((name) => !isNew(name));
     },
   };
 }
