@@ -83,6 +83,19 @@ test('the shop opens with no opener and no referrer, and not while offline', asy
   assert.deepEqual(visits, Array(2).fill({ url: CAFE.shopUrl, referrer: undefined }));
 });
 
+test('a double tap on Buy opens the shop once', async (t) => {
+  const { page } = await openShop(t);
+  await press(page, /^Café/);
+  await button(page, 'Buy').hover();
+  await page.evaluate(() => {
+    window.opened = [];
+    window.open = (link) => window.opened.push(link);
+  });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await button(page, 'Buy').dblclick();
+  assert.deepEqual(await page.evaluate(() => window.opened), [CAFE.shopUrl]);
+});
+
 for (const [talent, colorScheme, width] of [
   ['Koyuki', 'light', 320],
   ['Yoru', 'dark', 390],

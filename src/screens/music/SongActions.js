@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { TapShield } from '../../components/TapShield';
 import { Text } from '../../components/Text';
 import { layout } from '../../components/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -46,6 +47,7 @@ const NOTICES = {
 export function SongActions({ song }) {
   const [isOnline, setIsOnline] = useState(true);
   const [outcome, setOutcome] = useState(/** @type {keyof typeof NOTICES | null} */ (null));
+  const [visits, setVisits] = useState(0);
   useEffect(() => watchConnection(setIsOnline), []);
   if (outcome === 'offline' && isOnline) setOutcome(null);
   const notice = outcome && NOTICES[outcome];
@@ -57,6 +59,7 @@ export function SongActions({ song }) {
 
   /** @param {string | null} link */
   function open(link) {
+    setVisits(visits + 1);
     setOutcome(isOnline ? null : 'offline');
     if (link && isOnline) openLink(link).catch(() => setOutcome('unopened'));
   }
@@ -93,6 +96,8 @@ export function SongActions({ song }) {
           ? `Preview and Buy open ${hostOf(shopLink)} in your browser.`
           : `This song has no ${song.shopUrl ? 'secure ' : ''}shop link yet, so it can’t be previewed or bought.`}
       </Text>
+      {/* From the start, since these buttons appear where the song's row was tapped. */}
+      <TapShield view={visits} fromStart />
     </Card>
   );
 }
