@@ -44,3 +44,32 @@ for (const [pointer, drag] of Object.entries({ mouse: mouseDrag, finger: touchDr
     await eventually(() => order(page), ['Calendar', 'Mascot', 'Fortune', 'Stories']);
   });
 }
+
+test('the browser’s Back asks before it drops changes', async (t) => {
+  const { page } = await openApp(t, { now: null });
+  await onboard(page);
+  await button(page, /^Music/).click({ delay: 900 });
+  await press(page, 'Hide Puzzle');
+  await page.goBack();
+  await press(page, 'Keep editing');
+  await button(page, 'Show Puzzle').hover();
+  await page.goBack();
+  await press(page, 'Discard');
+  await press(page, /^Puzzle/);
+  await button(page, 'Hint').waitFor();
+});
+
+test('an untouched Edit Menu follows what another tab saves', async (t) => {
+  const { page, context } = await openApp(t, { now: null });
+  await onboard(page);
+  await button(page, /^Music/).click({ delay: 900 });
+  await button(page, 'Hide Fortune').waitFor();
+  const other = await context.newPage();
+  await other.goto('/menu');
+  await press(other, 'Hide Fortune');
+  await press(other, 'Save');
+  await page.bringToFront();
+  await button(page, 'Show Fortune').waitFor();
+  await press(page, 'Back');
+  await home(page);
+});

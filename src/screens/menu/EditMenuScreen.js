@@ -1,10 +1,14 @@
-import { useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
+import { useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Confirm } from '../../components/Confirm';
 import { Dialog } from '../../components/Dialog';
 import { Later } from '../../components/Later';
 import { Screen } from '../../components/Screen';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useKeepMounted } from '../../hooks/useKeepMounted';
+import { useLeaveWarning } from '../../hooks/useLeaveWarning';
 import { useAppDispatch, useFan } from '../../hooks/useStore';
 import { fanActions } from '../../services/store/fanSlice';
 import { saveNow } from '../../services/store/fanThunks';
@@ -12,18 +16,37 @@ import { menuLayout } from '../../utils/menu';
 import { MenuList } from './MenuList';
 import { IconStyleSheet } from './IconStyleSheet';
 
-/** @import {Feature} from '../../utils/menu' */
+/** @import {Feature, MenuItem} from '../../utils/menu' */
 
 const DISCARD = 'Discard your changes?';
 
 export function EditMenuScreen() {
   const dispatch = useAppDispatch();
   const goBack = useGoBack();
-  const saved = menuLayout(useFan((fan) => fan.menu));
-  const [items, setItems] = useState(saved);
+  const navigation = useNavigation();
+  const menu = useFan((fan) => fan.menu);
+  const saved = useMemo(() => menuLayout(menu), [menu]);
+  // Until the first change it shows what is saved, which another tab may alter.
+  const [draft, setDraft] = useState(/** @type {MenuItem[] | null} */ (null));
+  const items = draft ?? saved;
+  const changed = !isEqual(items, saved);
   const [restyling, setRestyling] = useState(/** @type {Feature | null} */ (null));
   const [leaving, setLeaving] = useState(/** @type {'saving' | 'asking' | null} */ (null));
   const restyled = items.find(({ featureKey }) => featureKey === restyling);
+  // The system's Back can't be refused, so the question is asked over the next screen.
+  useKeepMounted(changed);
+  useLeaveWarning(changed);
+  const hasLeft = !useIsFocused();
+
+  function discard() {
+    setDraft(null);
+    if (!hasLeft) goBack();
+  }
+
+  function keepEditing() {
+    setLeaving(null);
+    if (hasLeft) navigation.navigate('EditMenu');
+  }
 
   async function save() {
     setLeaving('saving');
@@ -36,33 +59,31 @@ export function EditMenuScreen() {
     <Screen
       ownScroll
       title="Edit Menu"
-      onBack={() =>
-        JSON.stringify(items) === JSON.stringify(saved) ? goBack() : setLeaving('asking')
-      }
+      onBack={() => (changed ? setLeaving('asking') : goBack())}
       footer={<Button label="Save" look="raised" disabled={leaving === 'saving'} onPress={save} />}
     >
       <Later>
-        <MenuList items={items} onChange={setItems} onRestyle={setRestyling} />
+        <MenuList items={items} onChange={setDraft} onRestyle={setRestyling} />
       </Later>
-      {restyled && (
+      {restyled && !hasLeft && (
         <IconStyleSheet
           item={restyled}
           onChoose={(iconStyleId, forAll) =>
-            setItems(
+            setDraft(
               items.map((item) => (forAll || item === restyled ? { ...item, iconStyleId } : item)),
             )
           }
           onClose={() => setRestyling(null)}
         />
       )}
-      {leaving === 'asking' && (
-        <Dialog label={DISCARD} onClose={() => setLeaving(null)}>
+      {changed && (leaving === 'asking' || hasLeft) && (
+        <Dialog label={DISCARD} onClose={keepEditing}>
           <Confirm
             question={DISCARD}
             confirmLabel="Discard"
             cancelLabel="Keep editing"
-            onConfirm={goBack}
-            onCancel={() => setLeaving(null)}
+            onConfirm={discard}
+            onCancel={keepEditing}
           />
         </Dialog>
       )}
