@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { TALENTS } from '../support/sampleManifest.mjs';
 import { SONGS } from '../support/sampleSongs.mjs';
 import { STORIES, png } from '../support/sampleStories.mjs';
 import { addEntry, alarmTheDeadline, onboard, press, see } from './fan.mjs';
@@ -8,6 +9,7 @@ import { offlineReady, setUp } from './harness.mjs';
 
 const MANIFEST = '/content/manifest.json';
 const PICTURES = ['roof.png', 'basket.png'];
+const MODEL = 'figure.glb';
 const APP_FILES = readdirSync('dist/web', { recursive: true }).map((file) => `/${file}`);
 const PERSONAL =
   /Zqxmascot|Zqxplan|Zqxsearch|picnic|parade|pink|Momo|ff69b4|deadline|user:|official:|New_York/i;
@@ -15,8 +17,12 @@ const BROWSER_HEADERS =
   /^(host|connection|user-agent|accept(-\w+)?|origin|sec-[\w-]+|cache-control|pragma|if-none-match|if-modified-since|service-worker|upgrade-insecure-requests|referer)$/;
 
 test('every request is a GET for the app’s own files or the agency’s, with nothing personal', async (t) => {
-  const { page, context, server, url, folder, publish } = await setUp(t);
-  await publish({ stories: STORIES, songs: SONGS });
+  const { page, context, server, url, folder, publish } = await setUp(t, {
+    permissions: ['notifications', 'camera'],
+  });
+  const talents = [{ ...TALENTS.pink, modelUrl: MODEL }];
+  await publish({ talents, stories: STORIES, songs: SONGS });
+  copyFileSync('content/models/momo-stage.glb', `${folder}/${MODEL}`);
   for (const name of PICTURES) writeFileSync(`${folder}/${name}`, png());
   const sent = [];
   const received = [];
@@ -34,6 +40,7 @@ test('every request is a GET for the app’s own files or the agency’s, with n
     [/^Fortune/, /^Reveal/],
     [/^Puzzle/, 'Hint'],
     [/^Stories/, /^Rooftop picnic/, 'Next page', 'Next page', 'Back'],
+    [/^Camera/, 'Talent', 'Take photo', 'Save', 'Share', 'Retake'],
     [/^Settings/, /^Edit Menu/, 'Hide Puzzle', 'Save'],
   ]) {
     for (const name of [...steps, 'Back']) await press(page, name);
@@ -55,10 +62,10 @@ test('every request is a GET for the app’s own files or the agency’s, with n
   await context.addCookies([{ name: 'visitor', value: 'Zqxplan', url: `${url}/content/` }]);
   await Promise.all([page.waitForResponse(`**${MANIFEST}`), press(page, 'Check now')]);
 
-  const pictures = PICTURES.map((name) => `/content/${name}`);
-  assert.ok(pictures.every((path) => received.some((request) => request.url === path)));
+  const assets = [...PICTURES, MODEL].map((name) => `/content/${name}`);
+  assert.ok(assets.every((path) => received.some((request) => request.url === path)));
   const pages = ['/', '/settings', '/settings/licences', '/favourite'];
-  const allowed = [...pages, MANIFEST, ...pictures, ...APP_FILES];
+  const allowed = [...pages, MANIFEST, ...assets, ...APP_FILES];
   for (const request of sent) {
     assert.equal(request.method(), 'GET');
     assert.ok(allowed.map((path) => url + path).includes(request.url()), request.url());

@@ -25,7 +25,8 @@ const FAULTS = {
   },
   'no-ar': {
     title: 'AR isn’t available here',
-    message: 'This phone doesn’t support AR, which the camera needs. Everything else still works.',
+    message:
+      'This phone doesn’t support AR, or its AR service wasn’t installed. Everything else still works.',
   },
   'no-3d': {
     title: '3D isn’t available here',

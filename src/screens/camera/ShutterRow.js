@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { layout, radius, space } from '../../components/tokens';
 import { useFan } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
+import { LENS } from './colours';
 import { Thumbnail } from './Thumbnail';
 
 /**
@@ -32,7 +33,7 @@ export function ShutterRow({ canShoot, adjusting, onShoot, onAdjust, onRecent })
         onPress={onShoot}
         style={[styles.ring, { borderColor: onFill }, !canShoot && styles.waiting]}
       >
-        <View style={[styles.disc, { backgroundColor: onFill }]} />
+        <View style={styles.disc} />
       </Touchable>
       <Touchable
         aria-label="Adjust"
@@ -51,6 +52,11 @@ const styles = StyleSheet.create({
   side: { width: 52, height: 52, padding: 0 },
   square: { borderRadius: radius.sm, overflow: 'hidden' },
   ring: { width: 76, height: 76, padding: space.xs, borderWidth: 4, borderRadius: radius.round },
-  disc: { flex: 1, borderRadius: radius.round },
+  disc: {
+    flex: 1,
+    borderRadius: radius.round,
+    backgroundColor: LENS.ink,
+    boxShadow: `0 1px 4px ${LENS.glass}`,
+  },
   waiting: { opacity: 0.4 },
 });
