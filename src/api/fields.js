@@ -69,11 +69,11 @@ export const flag = v.union([
 
 const MONTH_NAME_FORMATS = ['D MMM YYYY', 'D MMMM YYYY', 'MMM D YYYY', 'MMMM D YYYY'];
 
-/** Numbers must have the year first, since 03/04/2027 could be either month. */
+/** Numbers must have the year first, since 03/04/2027 could be either month. Spreadsheets add midnight. */
 export const date = v.pipe(
   v.union([
     spelled(
-      /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)日?$/,
+      /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)日?(?:[t ]0?0:00(?::00(?:\.0+)?)?z?)?$/,
       ([year, month, day]) => `${year}-${twoDigits(month)}-${twoDigits(day)}`,
     ),
     spelled(/^0?(\w+)[ -]0?(\w+),?[ -](\d{4})$/, (parts) =>

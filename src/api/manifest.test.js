@@ -143,3 +143,31 @@ test('anything that is not a manifest is refused with a cause', () => {
     }),
   );
 });
+
+test('a date that a spreadsheet gave midnight is that date, and any other moment is refused', () => {
+  const dates = ['2027-03-01T00:00:00.000Z', '2027/3/1 0:00', '2027-03-01T15:00:00Z'];
+  expect(dates.map((date) => readEntry({ date })?.date)).toEqual([
+    '2027-03-01',
+    '2027-03-01',
+    undefined,
+  ]);
+});
+
+test('a talent’s first outfit is modelUrl, and one with no model is not offered', () => {
+  const outfitsOf = (fields) =>
+    read({ talents: [{ ...TALENTS.pink, ...fields }] }).talents[0].outfits;
+  expect(
+    outfitsOf({
+      modelUrl: 'a.glb',
+      outfits: ['Stage', 'Winter', 'Yukata'],
+      outfitModels: { ' yukata': 'b.glb' },
+    }),
+  ).toEqual([
+    { name: 'Stage', modelUrl: 'a.glb' },
+    { name: 'Yukata', modelUrl: 'b.glb' },
+  ]);
+  expect(outfitsOf({ modelUrl: 'a.glb', outfitModels: 7 })).toEqual([
+    { name: 'Standard', modelUrl: 'a.glb' },
+  ]);
+  expect(outfitsOf({ modelUrl: '', outfits: ['Stage'] })).toEqual([]);
+});

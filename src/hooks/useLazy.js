@@ -20,14 +20,14 @@ export function lazy(importValue) {
 /**
  * Undefined until the code is here. A failure to load goes to the nearest error boundary.
  *
- * @type {<T>(holder: Lazy<T>) => T | undefined}
+ * @type {<T>(holder: Lazy<T> | null) => T | undefined} Null loads nothing yet.
  */
 export function useLazy(holder) {
   const [outcome, setOutcome] = useState(/** @type {{error?: unknown}} */ ({}));
-  const { value } = holder;
+  const value = holder?.value;
   useEffect(() => {
     if (value) return;
-    holder.load().then(
+    holder?.load().then(
       () => setOutcome({}),
       (error) => setOutcome({ error }),
     );

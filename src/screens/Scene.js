@@ -2,6 +2,7 @@ import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { TapShield } from '../components/TapShield';
 import { layout } from '../components/tokens';
 import { useGoBack } from '../hooks/useGoBack';
 import { KeepMountedContext } from '../hooks/useKeepMounted';
@@ -40,6 +41,7 @@ export function Scene({ name, screen }) {
           <LoadedScreen screen={screen} />
         </ErrorBoundary>
       </KeepMountedContext>
+      <TapShield view={String(itemIsOpen)} />
     </View>
   );
 }

@@ -15,9 +15,13 @@ export const monthText = (month) => `${MONTHS[Number(month.slice(5, 7)) - 1]} ${
 export const longDate = (date) =>
   `${WEEKDAYS[weekdayOf(date)]} ${Number(date.slice(8))} ${monthText(date)}`;
 
+/** @param {string} date "15 Mar 2027" */
+export const dayText = (date) =>
+  `${Number(date.slice(8))} ${MONTHS[Number(date.slice(5, 7)) - 1].slice(0, 3)} ${date.slice(0, 4)}`;
+
 /** @type {(slot: {date: string, time?: string}) => string} "Mon 15 Mar 2027, 09:00" */
 export function shortDate({ date, time }) {
-  const day = moment.utc(date, 'YYYY-MM-DD').format('ddd D MMM YYYY');
+  const day = `${WEEKDAYS[weekdayOf(date)].slice(0, 3)} ${dayText(date)}`;
   return time ? `${day}, ${time}` : day;
 }
 

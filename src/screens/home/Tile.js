@@ -7,16 +7,26 @@ import { MenuIcon } from '../../components/MenuIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { layout, radius, space, textWidth } from '../../components/tokens';
+import { useAppDispatch } from '../../hooks/useStore';
+import { ROSTER, SONGS, STORIES } from '../../services/content/partNames';
+import { loadPart } from '../../services/content/parts';
 import { BADGES } from './badges';
+
+/** @type {Record<string, string[] | undefined>} Read while the finger is still on the tile. */
+const PARTS = { stories: [STORIES, ROSTER], music: [SONGS, ROSTER] };
 
 export const Tile = memo(
   /** @param {import('../../utils/menu').MenuItem} props */
   function Tile({ featureKey, iconStyleId }) {
+    const dispatch = useAppDispatch();
     const { navigate } = useNavigation();
     const { name } = FEATURE_TILES[featureKey];
     const Badge = BADGES[featureKey];
+    const readAhead = () => PARTS[featureKey]?.forEach((part) => dispatch(loadPart(part)));
     return (
       <Touchable
+        onPointerDown={readAhead}
+        onPressIn={readAhead}
         onPress={() => navigate(name)}
         onLongPress={() => navigate('EditMenu')}
         style={[useCardStyle(), layout.centre, styles.place, styles.tile]}

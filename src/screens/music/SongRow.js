@@ -6,8 +6,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { layout, radius, space } from '../../components/tokens';
 import { useTheme } from '../../hooks/useTheme';
+import { dayText } from '../../utils/dateText';
 import { byline } from '../../utils/music/catalogue';
-import { releaseText } from '../../utils/music/song';
 import { Cover, artOf } from './Cover';
 
 export const SongRow = memo(
@@ -41,7 +41,7 @@ export const SongRow = memo(
           )}
           {song.releaseDate && (
             <Text variant="caption" tone="muted">
-              {releaseText(song.releaseDate)}
+              {dayText(song.releaseDate)}
             </Text>
           )}
         </View>

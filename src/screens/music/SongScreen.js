@@ -11,7 +11,7 @@ import { layout } from '../../components/tokens';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../services/store/selectors';
-import { releaseText } from '../../utils/music/song';
+import { dayText } from '../../utils/dateText';
 import { artOf } from './Cover';
 import { Record } from './Record';
 import { Singers } from './Singers';
@@ -43,7 +43,7 @@ function SongDetails({ song, credits }) {
         )}
         {releaseDate && (
           <Text variant="caption" tone="onFill" centred>
-            {releaseDate > today ? 'Coming' : 'Released'} {releaseText(releaseDate)}
+            {releaseDate > today ? 'Coming' : 'Released'} {dayText(releaseDate)}
           </Text>
         )}
       </View>

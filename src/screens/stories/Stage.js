@@ -21,11 +21,11 @@ const swiper = lazy(() => import('../../components/Swiper'));
 
 /** @param {Pages} props */
 function SwipedPages({ script, index, onIndex }) {
-  const { Swiper } = useLazy(swiper) ?? {};
   const [measured, setMeasured] = useState(
     /** @type {{width: number, height: number} | null} */ (null),
   );
   const size = useAfterPaint(measured);
+  const { Swiper } = useLazy(size ? swiper : null) ?? {};
   /** @param {{index: number}} page */
   const renderPage = ({ index: page }) => (
     <View style={layout.fill}>

@@ -8,16 +8,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { borderOf, layout, radius, space } from '../../components/tokens';
 import { useTheme } from '../../hooks/useTheme';
-import { MONTHS } from '../../utils/dateText';
+import { dayText } from '../../utils/dateText';
 import { plural } from '../../utils/plural';
 import { castOf } from '../../utils/stories/script';
 import { Cover, coloursOf, hallColour } from './CastArt';
 
 /** @import {ListedStory} from '../../utils/stories/story' */
-
-/** @param {string} date "5 Mar 2027" */
-const dayText = (date) =>
-  `${Number(date.slice(8))} ${MONTHS[Number(date.slice(5, 7)) - 1].slice(0, 3)} ${date.slice(0, 4)}`;
 
 /** @param {ListedStory} story */
 const detailsOf = ({ publishedAt, pageCount }) =>

@@ -31,8 +31,16 @@ export function createContentCache({ files, contentSource: { manifestUrl } }) {
   /** @param {string} name */
   const readJson = async (name) => JSON.parse((await files.read(name)) ?? '');
 
+  /** @type {Map<string, Promise<any>>} */
+  const reading = new Map();
+
   /** @type {(head: Head, part: string) => Promise<any>} Rejects if it is missing or damaged. */
-  const readPart = (head, part) => readJson(fileOf(head.revision, part));
+  function readPart(head, part) {
+    const name = fileOf(head.revision, part);
+    const read = reading.get(name) ?? readJson(name).finally(() => reading.delete(name));
+    reading.set(name, read);
+    return read;
+  }
 
   /** @param {Head} head */
   const writeHead = (head) => files.write(HEAD_FILE, JSON.stringify(head));

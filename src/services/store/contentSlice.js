@@ -38,7 +38,7 @@ const slice = createSlice({
       },
     ) {
       // Immer stops at a frozen object, which saves walking thousands of records.
-      if (revision === content.head?.revision) {
+      if (revision === content.head?.revision && revision !== content.parts[name]?.revision) {
         content.parts[name] = { revision, value: Object.freeze(value) };
       }
     },

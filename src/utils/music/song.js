@@ -1,5 +1,3 @@
-import { MONTHS } from '../dateText';
-
 /**
  * @typedef {object} Song
  * @property {string} id
@@ -33,7 +31,3 @@ export const hostOf = (link) => link.split(/[/?#]/)[2].toLowerCase();
 /** @param {Song} song */
 export const shareText = ({ title, shopUrl }) =>
   [title, safeLink(shopUrl)].filter(Boolean).join('\n');
-
-/** @param {string} date "5 Mar 2027". By hand, since every row needs one. */
-export const releaseText = (date) =>
-  `${Number(date.slice(8))} ${MONTHS[Number(date.slice(5, 7)) - 1].slice(0, 3)} ${date.slice(0, 4)}`;
