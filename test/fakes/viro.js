@@ -1,6 +1,7 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { createElement } from 'react';
+import { createElement, useEffect } from 'react';
+import { arModules, checkArView, resetAr, startArView } from './viroAr';
 
 /**
  * Stands in for Viro's native side only, so that Viro's own JavaScript runs. A test file needs
@@ -13,9 +14,12 @@ import { createElement } from 'react';
  */
 
 const IOS_SOURCE = join(dirname(require.resolve('@reactvision/react-viro/package.json')), 'ios');
-/** The only views that may be mounted, by their managers. None of them starts AR or a camera. */
+/** The only views that may be mounted, by their managers. */
 const MANAGERS = {
   VRT3DSceneNavigator: 'VRT3DSceneNavigatorManager.mm',
+  VRTARSceneNavigator: 'VRTARSceneNavigatorManager.mm',
+  VRTARScene: 'VRTARSceneManager.mm',
+  VRT3DObject: 'VRT3DObjectManager.mm',
   VRTScene: 'VRTSceneManager.mm',
   VRTCamera: 'VRTCameraManager.mm',
   VRTAmbientLight: 'VRTLightManager.mm',
@@ -26,6 +30,13 @@ const MANAGERS = {
 };
 /** Read by Viro's JavaScript, which then passes them down with the rest. */
 const SCRIPT_PROPS = ['children', 'ref', 'style', 'initialScene', 'viroAppProps', 'active'];
+const SCRIPT_EVENTS = {
+  VRTARSceneNavigator: ['onTabSwitch'],
+  VRTARScene: ['onTrackingUpdated', 'onCameraARHitTest'],
+  VRT3DObject: ['onLoadEnd', 'onError'],
+};
+/** Fabric takes a view down some time after React does. */
+const TEARDOWN_MS = 100;
 const MATERIAL_RULES = {
   lightingModel: (value) => ['Phong', 'Blinn', 'Lambert', 'Constant', 'PBR'].includes(value),
   cullMode: (value) => ['None', 'Back', 'Front'].includes(value),
@@ -82,22 +93,44 @@ function checkGeometry({ vertices, normals, texcoords, triangleIndices, material
   }
 }
 
+/** On iOS, closing a 3D or AR view clears every material. */
+function start(view, props) {
+  startArView(view, props, insist);
+  if (!view.endsWith('Navigator') || require('react-native').Platform.OS !== 'ios') return;
+  return () => void setTimeout(() => viro.materials.clear(), TEARDOWN_MS);
+}
+
 export function requireNativeComponent(view, _wrapper, { nativeOnly = {} } = {}) {
   if (!view.startsWith('VRT')) return view;
   insist(view in MANAGERS, `Unexpected native view ${view}`);
-  const known = [...exportedProps(view), ...Object.keys(nativeOnly), ...SCRIPT_PROPS];
+  const known = [
+    exportedProps(view),
+    Object.keys(nativeOnly),
+    SCRIPT_PROPS,
+    SCRIPT_EVENTS[view],
+  ].flat();
 
   return function NativeView(props) {
     for (const [name, value] of Object.entries(props)) {
       insist(value === undefined || known.includes(name), `${view} has no prop ${name}`);
     }
-    for (const name of ['position', 'rotation', 'scale', 'direction']) {
+    for (const name of [
+      'position',
+      'rotation',
+      'scale',
+      'direction',
+      'shadowOrthographicPosition',
+    ]) {
       insist(!props[name] || isVector(props[name], 3), `Malformed ${name}`);
     }
     for (const name of props.materials ?? [])
       insist(viro.materials.has(name), `Unknown material ${name}`);
-    insist(!props.animation || viro.animations.has(props.animation.name), 'Unknown animation');
+    if (view !== 'VRT3DObject')
+      insist(!props.animation || viro.animations.has(props.animation.name), 'Unknown animation');
     if (view === 'VRTGeometry') checkGeometry(props);
+    checkArView(view, props, insist);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- A native view starts once.
+    useEffect(() => start(view, props), []);
     return createElement(view, props);
   };
 }
@@ -117,16 +150,16 @@ const NATIVE_MODULES = {
     setJSAnimations: (animations) =>
       Object.keys(animations).forEach((name) => viro.animations.add(name)),
   },
-  VRTCameraModule: { setSceneCamera() {}, removeSceneCamera() {} },
 };
 
 /** Animations outlast a call, because the app registers them once, on import. */
 export function installViro() {
-  Object.assign(require('react-native').NativeModules, NATIVE_MODULES);
+  Object.assign(require('react-native').NativeModules, NATIVE_MODULES, arModules());
+  resetAr();
   return Object.assign(viro, emptyState(), { animations: viro.animations });
 }
 
 export function removeViro() {
-  for (const name of Object.keys(NATIVE_MODULES))
+  for (const name of Object.keys({ ...NATIVE_MODULES, ...arModules() }))
     delete require('react-native').NativeModules[name];
 }

@@ -3,7 +3,8 @@ import { ViroNode } from '@reactvision/react-viro/dist/components/ViroNode';
 import { ViroQuad } from '@reactvision/react-viro/dist/components/ViroQuad';
 import { ArMascot } from './ArMascot';
 import { ArModel } from './ArModel';
-import { moved, standOn, turned } from './arSpot';
+import { standOn } from './arSpot';
+import { moved, turned } from './vectors';
 
 /** @import {CameraSceneProps, Figure} from './types' */
 
@@ -50,6 +51,7 @@ export function ArFigure({ figure, spot, placement, onFigureShown, onFigureFaile
           <ArModel
             key={figure.uri}
             uri={figure.uri}
+            still={figure.still}
             onShown={onFigureShown}
             onFailed={onFigureFailed}
           />

@@ -1,23 +1,36 @@
 import { ViroNode } from '@reactvision/react-viro/dist/components/ViroNode';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { fitModel } from '../../utils/camera/placement';
 import { GROUND } from '../../utils/mascot/shape/staging';
-import { ViroMascot } from '../mascot/ViroMascot';
+import { ViroMascot, meshOf } from '../mascot/ViroMascot';
+import { boundsOf, moved } from './vectors';
 
-/** A grown mascot reaches as far above its origin as the ground is below. */
-const SCALE = 1 / (-2 * GROUND);
+/** @import {Look} from '../../utils/mascot/look' */
+
+/** @param {Look} look */
+function fitOf(look) {
+  const points = meshOf(look).parts.flatMap(({ geometry, origin }) => {
+    const offset = moved(origin, [0, GROUND, 0]);
+    return geometry.vertices.map((vertex) => moved(vertex, offset));
+  });
+  return fitModel(boundsOf(points));
+}
 
 /**
- * The mascot, about one unit tall and standing on the origin.
+ * The mascot, one unit tall and standing on the origin.
  *
- * @param {{look: import('../../utils/mascot/look').Look, still: boolean, onShown: () => void}} props
+ * @param {{look: Look, still: boolean, onShown: () => void}} props
  */
 export function ArMascot({ look, still, onShown }) {
+  const fit = useMemo(() => fitOf(look), [look]);
   const report = useEffectEvent(onShown);
-  useEffect(() => report(), []);
+  useEffect(() => void report(), [look]);
 
   return (
-    <ViroNode position={[0, -GROUND * SCALE, 0]} scale={[SCALE, SCALE, SCALE]}>
-      <ViroMascot look={look} feeling="happy" reaction={null} still={still} drawsShadow={false} />
-    </ViroNode>
+    fit && (
+      <ViroNode position={fit.offset} scale={[fit.scale, fit.scale, fit.scale]}>
+        <ViroMascot look={look} feeling="happy" reaction={null} still={still} posing />
+      </ViroNode>
+    )
   );
 }

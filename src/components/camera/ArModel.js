@@ -1,6 +1,5 @@
 import { Viro3DObject } from '@reactvision/react-viro/dist/components/Viro3DObject';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { readModel } from '../../services/platform/readModel';
 import { fitModel } from '../../utils/camera/placement';
 import { gltfBounds } from './gltfBounds';
@@ -8,26 +7,31 @@ import { gltfBounds } from './gltfBounds';
 /** Viro has no decoder for these, and a model that requires one has no plain meshes. */
 const COMPRESSION = /draco|meshopt|quantization|basisu/;
 
+/** @param {{uri?: string}} resource Viro would fetch it from wherever it points. */
+const isElsewhere = ({ uri }) => uri !== undefined && !uri.startsWith('data:');
+
 /** @param {string} uri */
 async function inspect(uri) {
   const gltf = await readModel(uri);
+  const { buffers = [], images = [], extensionsRequired = [] } = gltf;
   const fit = fitModel(gltfBounds(gltf));
-  if (!fit || COMPRESSION.test(gltf.extensionsRequired ?? '')) throw new Error('Unusable model');
+  if (!fit || [...buffers, ...images].some(isElsewhere) || COMPRESSION.test(extensionsRequired)) {
+    throw new Error('The model can’t be shown.');
+  }
   /** @type {{name?: string}[]} */
   const clips = gltf.animations ?? [];
-  return { ...fit, clip: clips.find(({ name = '' }) => /idle/i.test(name)) ?? clips[0] };
+  return { ...fit, idle: clips.find(({ name = '' }) => /idle/i.test(name))?.name };
 }
 
 /** A GLB file, one unit tall and standing on the origin. Give each file its own `key`. */
 export const ArModel = memo(
-  /** @param {{uri: string, onShown: () => void, onFailed: () => void}} props */
-  function ArModel({ uri, onShown, onFailed }) {
+  /** @param {{uri: string, still?: boolean, onShown: () => void, onFailed: () => void}} props */
+  function ArModel({ uri, still, onShown, onFailed }) {
     const [model, setModel] = useState(
       /** @type {Awaited<ReturnType<typeof inspect>> | null} */ (null),
     );
     const [outcome, setOutcome] = useState(/** @type {'shown' | 'failed' | null} */ (null));
     const source = useMemo(() => ({ uri }), [uri]);
-    const still = useReducedMotion();
     const reported = useRef(outcome);
 
     useEffect(() => {
@@ -41,7 +45,7 @@ export const ArModel = memo(
     }, [outcome, onShown, onFailed]);
 
     if (!model || outcome === 'failed') return null;
-    const { scale, offset, clip } = model;
+    const { scale, offset, idle } = model;
     return (
       <Viro3DObject
         type="GLB"
@@ -49,9 +53,7 @@ export const ArModel = memo(
         position={offset}
         scale={[scale, scale, scale]}
         animation={
-          clip && outcome === 'shown' && !still
-            ? { name: clip.name, run: true, loop: true }
-            : undefined
+          idle && outcome === 'shown' && !still ? { name: idle, run: true, loop: true } : undefined
         }
         // On iOS a failed load also ends, just before its error.
         onLoadEnd={() => setOutcome((known) => known ?? 'shown')}

@@ -7,7 +7,6 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from
 import { PixelRatio, View } from 'react-native';
 import { adoptShot } from '../../services/platform/shotFiles';
 import { STARTING_PLACEMENT } from '../../utils/camera/placement';
-import { SceneBoundary } from '../mascot/SceneBoundary';
 import { ArFigure } from './ArFigure';
 import { findSpot } from './arSpot';
 
@@ -32,7 +31,7 @@ function World({ sceneNavigator }) {
 
   const tracking = isTracking ? (spot ? 'ready' : 'searching') : 'starting';
   const report = useEffectEvent(onTracking);
-  useEffect(() => report(tracking), [tracking]);
+  useEffect(() => void report(tracking), [tracking]);
 
   useImperativeHandle(ref, () => ({
     async placeAt({ x, y }) {
@@ -94,21 +93,19 @@ const INITIAL_SCENE = { scene: World };
 export function ArScene(props) {
   return (
     <View style={[props.size, { overflow: 'hidden', pointerEvents: 'none' }]}>
-      <SceneBoundary onFailed={() => props.onFault('no-3d')}>
-        <ViroARSceneNavigator
-          // The default is Viro's cloud service.
-          provider="none"
-          initialScene={INITIAL_SCENE}
-          viroAppProps={props}
-          autofocus
-          // As on Home, where no tone mapping dulls a talent's colour.
-          hdrEnabled={false}
-          pbrEnabled={false}
-          bloomEnabled={false}
-          shadowsEnabled
-          multisamplingEnabled
-        />
-      </SceneBoundary>
+      <ViroARSceneNavigator
+        // The default is Viro's cloud service.
+        provider="none"
+        initialScene={INITIAL_SCENE}
+        viroAppProps={props}
+        autofocus
+        // As on Home, where no tone mapping dulls a talent's colour.
+        hdrEnabled={false}
+        pbrEnabled={false}
+        bloomEnabled={false}
+        shadowsEnabled
+        multisamplingEnabled
+      />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 // Turns a hit on a real surface, and a placement, into a place in the world. Lengths are metres.
 import { STARTING_PLACEMENT } from '../../utils/camera/placement';
+import { moved, turned } from './vectors';
 
 /** @import {Placement} from '../../utils/camera/placement' */
 /** @import {Vector} from '../../utils/mascot/shape/types' */
@@ -37,20 +38,6 @@ export function findSpot(hits, { position: eye, forward, up }) {
     });
   return spots.sort((a, b) => a.distance - b.distance)[0] ?? null;
 }
-
-/** @type {(heading: number, vector: Vector) => Vector} From the fan's axes to the world's. */
-export const turned = (heading, [x, y, z]) => [
-  x * Math.cos(heading) + z * Math.sin(heading),
-  y,
-  z * Math.cos(heading) - x * Math.sin(heading),
-];
-
-/** @type {(from: Vector, step: Vector, times?: number) => Vector} */
-export const moved = ([x, y, z], step, times = 1) => [
-  x + step[0] * times,
-  y + step[1] * times,
-  z + step[2] * times,
-];
 
 /** @type {(spot: Spot, placement: Placement) => {feet: Vector, degrees: number, height: number}} */
 export function standOn({ position, heading, distance }, { x, y, scale, turn }) {

@@ -1,5 +1,5 @@
 // Viro's own bounding box is in world space and lags a frame, so a model is measured from its file.
-import { moved } from './arSpot';
+import { boundsOf, cross, moved, vector } from './vectors';
 
 /** @import {Vector} from '../../utils/mascot/shape/types' */
 
@@ -20,13 +20,6 @@ import { moved } from './arSpot';
  * @property {{primitives: {attributes: {POSITION: number}}[]}[]} meshes
  * @property {{min: Vector, max: Vector}[]} accessors
  */
-
-/** @type {(valueOn: (axis: number) => number) => Vector} */
-const vector = (valueOn) => [valueOn(0), valueOn(1), valueOn(2)];
-
-/** @type {(a: Vector, b: Vector) => Vector} */
-const cross = (a, b) =>
-  vector((axis) => a[(axis + 1) % 3] * b[(axis + 2) % 3] - a[(axis + 2) % 3] * b[(axis + 1) % 3]);
 
 /** @type {(node: GltfNode, point: Vector) => Vector} */
 function toParent(node, point) {
@@ -71,9 +64,5 @@ export function gltfBounds({ scene = 0, scenes, nodes, meshes, accessors }) {
     return [...own, ...(node.children ?? []).flatMap((child) => pointsUnder(child, lineage))];
   }
 
-  const points = scenes[scene].nodes.flatMap((index) => pointsUnder(index, []));
-  return {
-    min: vector((axis) => points.reduce((least, point) => Math.min(least, point[axis]), Infinity)),
-    max: vector((axis) => points.reduce((most, point) => Math.max(most, point[axis]), -Infinity)),
-  };
+  return boundsOf(scenes[scene].nodes.flatMap((index) => pointsUnder(index, [])));
 }

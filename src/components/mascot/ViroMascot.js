@@ -19,7 +19,7 @@ const UNTEXTURED = [0, 0];
 let latest;
 
 /** @param {Look} look */
-function meshOf(look) {
+export function meshOf(look) {
   const key = JSON.stringify(look);
   if (latest?.key !== key) latest = { key, mesh: mascotMesh(look) };
   return latest.mesh;
@@ -53,8 +53,11 @@ const Limb = memo(
   },
 );
 
-/** @param {Omit<Showing, 'size'> & { drawsShadow?: boolean }} props */
-export function ViroMascot({ look, feeling, reaction, still, drawsShadow = true }) {
+/**
+ * @param {Omit<Showing, 'size'> & { posing?: boolean }} props While posing for the camera it has a
+ *   real shadow instead of its flat one, and doesn't blink.
+ */
+export function ViroMascot({ look, feeling, reaction, still, posing }) {
   const { parts, shadow } = useMemo(() => meshOf(look), [look]);
   const [clock, setClock] = useState({ since: 0, now: 0 });
 
@@ -66,11 +69,12 @@ export function ViroMascot({ look, feeling, reaction, still, drawsShadow = true 
   }, [still]);
 
   const pose = poseAt({ feeling, still, reaction, ...clock });
+  if (posing) pose.eyes = 'open';
   const [across, up] = stretchScale(pose.stretch);
 
   return (
     <>
-      {drawsShadow && <Shape geometry={shadow} />}
+      {!posing && <Shape geometry={shadow} />}
       <ViroNode
         key={look.stage}
         position={[0, GROUND + pose.lift, 0]}

@@ -1,0 +1,105 @@
+// A phone that can run Viro, and what a fan does with its camera.
+import { album, cameraPermission, disk, shareSheet } from './fakes';
+import { onboard, press, screen, settle } from './phone';
+import { act, fireEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { installViro, removeViro } from '../fakes/viro';
+import { ar, frameEvent } from '../fakes/viroAr';
+
+jest.mock('react-native/Libraries/ReactNative/requireNativeComponent', () => ({
+  __esModule: true,
+  default: require('../fakes/viro').requireNativeComponent,
+}));
+
+export { album, ar, cameraPermission, shareSheet };
+
+export const isAndroid = Platform.OS === 'android';
+export const onAndroid = isAndroid ? test : () => {};
+export const SURFACE = 'ExistingPlaneUsingExtent';
+export const FLOOR_AHEAD = [0, -1.2, -1.6];
+export const TRACKING = { unavailable: 1, limited: 2, normal: 3 };
+
+let viro;
+beforeEach(() => {
+  // Viro logs a line when it is imported.
+  jest.spyOn(console, 'log').mockImplementation(() => {});
+  viro = installViro();
+  album.reset();
+  shareSheet.reset();
+});
+afterEach(() => {
+  removeViro();
+  expect(viro.refusals).toEqual([]);
+});
+
+export const views = (type) => screen.UNSAFE_root.findAll((node) => node.type === type);
+export const cameraIsOn = () => views('VRTARSceneNavigator').length > 0;
+
+/** The node that stands on the surface, with the shadow's quad and the figure in it. */
+export const figureNode = () =>
+  views('VRTViewContainer').find((node) => node.findAllByProps({ arShadowReceiver: true })[0]);
+
+/** Gives the viewfinder its size, if it is on show. */
+export async function layOut() {
+  const viewfinder = screen.queryByTestId('viewfinder');
+  const layout = { x: 0, y: 0, width: 360, height: 480 };
+  if (viewfinder) fireEvent(viewfinder, 'layout', { nativeEvent: { layout } });
+  await settle();
+}
+
+/** From Home. */
+export async function openCamera() {
+  await press(/^(AR )?Camera/);
+  if (screen.queryByRole('button', { name: 'Agree' })) await press('Agree');
+  await layOut();
+}
+
+export async function track(state) {
+  const [scene] = views('VRTARScene');
+  act(() => scene.props.onTrackingUpdatedViro({ nativeEvent: { state, reason: 1 } }));
+  await settle();
+}
+
+export async function pointAt(...hits) {
+  ar.hits = hits;
+  const { props } = views('VRTARScene')[0];
+  if (props.canCameraARHitTest) act(() => props.onCameraARHitTestViro(frameEvent()));
+  await settle();
+}
+
+export async function findFloor() {
+  await layOut();
+  await track(TRACKING.normal);
+  await pointAt([SURFACE, FLOOR_AHEAD]);
+}
+
+export async function startPosing() {
+  await onboard();
+  await openCamera();
+  await findFloor();
+}
+
+/** Each step lists where the fingers are. One step alone is a tap. */
+export async function touch(...steps) {
+  const { props } = screen.getByTestId('touch-pad');
+  const eventAt = (fingers) => ({
+    nativeEvent: {
+      locationX: fingers[0][0],
+      locationY: fingers[0][1],
+      touches: fingers.map(([pageX, pageY], identifier) => ({ identifier, pageX, pageY })),
+    },
+  });
+  act(() => {
+    props.onResponderGrant(eventAt(steps[0]));
+    steps.slice(1).forEach((fingers) => props.onResponderMove(eventAt(fingers)));
+    props.onResponderRelease();
+  });
+  await settle();
+}
+
+/** The folder of every file on the phone that holds a photo. */
+export const foldersWithPictures = () =>
+  Object.entries(disk.files())
+    .filter(([, text]) => text.startsWith('picture'))
+    .map(([path]) => path.split('/').slice(2, -1).join('/'))
+    .sort();

@@ -1,0 +1,135 @@
+import {
+  ar,
+  cameraIsOn,
+  cameraPermission,
+  findFloor,
+  isAndroid,
+  layOut,
+  onAndroid,
+  openCamera,
+  startPosing,
+  views,
+} from './arPhone';
+import { button, leaveAndReturn, onboard, permission, press, relaunch, screen } from './phone';
+import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { removeViro } from '../fakes/viro';
+
+test('acceptance 10: a denied camera is explained, and starts once allowed in Settings', async () => {
+  cameraPermission.setStatus('blocked');
+  await onboard();
+  await openCamera();
+  expect(screen.getByText(/The camera is needed to take photos/)).toBeOnTheScreen();
+  expect(cameraIsOn()).toBe(false);
+
+  await press('Open Settings');
+  expect(permission.settingsOpened()).toEqual(['application']);
+  await leaveAndReturn();
+  expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+
+  cameraPermission.setStatus('granted');
+  await leaveAndReturn();
+  await findFloor();
+  expect(button('Take photo')).toBeEnabled();
+});
+
+test('the fan is asked on opening the camera, and a refusal is not met with another prompt', async () => {
+  cameraPermission.answerPromptWith('refuse');
+  await onboard();
+  expect(cameraPermission.promptCount()).toBe(0);
+  await openCamera();
+  await leaveAndReturn();
+
+  expect(cameraPermission.promptCount()).toBe(1);
+  expect(button('Open Settings')).toBeOnTheScreen();
+});
+
+test('Viro’s cloud services are off', async () => {
+  await startPosing();
+  expect(views('VRTARSceneNavigator')[0].props).toMatchObject({
+    cloudAnchorProvider: 'none',
+    geospatialAnchorProvider: 'none',
+  });
+});
+
+test('only Android asks about ARCore, which is untouched until the fan agrees', async () => {
+  await onboard();
+  await press(/^(AR )?Camera/);
+  expect(screen.queryAllByText(/collects device identifiers/)).toHaveLength(isAndroid ? 1 : 0);
+  if (!isAndroid) return;
+
+  await press('Not now');
+  await leaveAndReturn();
+  expect(screen.getByText('The AR camera is off')).toBeOnTheScreen();
+  expect([ar.arCoreCalls, cameraPermission.promptCount()]).toEqual([[], 0]);
+
+  await press('Change my mind');
+  await press('Agree');
+  await layOut();
+  expect(ar.arCoreCalls).toContain('start');
+
+  await relaunch();
+  ar.arCoreCalls = [];
+  await leaveAndReturn();
+  expect(ar.arCoreCalls).toEqual([]);
+  await press(/^(AR )?Camera/);
+  await layOut();
+  expect(cameraIsOn()).toBe(true);
+});
+
+test.each([
+  ['no AR', () => (ar.support = 'UNSUPPORTED_DEVICE_NOT_CAPABLE')],
+  ['no Viro', removeViro],
+])('a phone with %s says so, asks for nothing and has a way back', async (_lack, arrange) => {
+  arrange();
+  await onboard();
+  await openCamera();
+  expect(screen.getByText('AR isn’t available here')).toBeOnTheScreen();
+  expect(cameraPermission.promptCount()).toBe(0);
+
+  await press('Go back');
+  expect(button(/^Give Mochi a pat/)).toBeOnTheScreen();
+});
+
+onAndroid('a phone with no camera says so', async () => {
+  ar.support = 'NO_CAMERA';
+  await onboard();
+  await openCamera();
+  expect(screen.getByText('No camera found')).toBeOnTheScreen();
+});
+
+onAndroid('a declined ARCore install is offered again only on the next open', async () => {
+  Object.assign(ar, { support: 'SUPPORTED_NOT_INSTALLED', acceptsInstall: false });
+  await onboard();
+  await openCamera();
+  await leaveAndReturn();
+  expect(ar.arCoreCalls.filter((call) => call !== 'availability')).toEqual(['install']);
+  expect(cameraPermission.promptCount()).toBe(0);
+
+  ar.acceptsInstall = true;
+  await press('Go back');
+  await openCamera();
+  expect(cameraIsOn()).toBe(true);
+});
+
+test('the camera runs only while its viewfinder is in front', async () => {
+  const listeners = () => AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  AppState.addEventListener.mockClear();
+  await startPosing();
+  expect(cameraIsOn()).toBe(true);
+
+  act(() => listeners().forEach((listener) => listener('background')));
+  expect(cameraIsOn()).toBe(false);
+  await leaveAndReturn();
+  expect(button('Take photo')).toBeDisabled();
+  await findFloor();
+
+  await press('Take photo');
+  expect(cameraIsOn()).toBe(false);
+  await press('Retake');
+  await layOut();
+  expect(cameraIsOn()).toBe(true);
+
+  await press('Back');
+  expect(cameraIsOn()).toBe(false);
+});

@@ -1,0 +1,137 @@
+import {
+  album,
+  ar,
+  findFloor,
+  foldersWithPictures,
+  isAndroid,
+  onAndroid,
+  openCamera,
+  shareSheet,
+  startPosing,
+} from './arPhone';
+import { button, disk, press, relaunch, screen, settle } from './phone';
+import { fireEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+const PHOTO = {
+  name: expect.stringMatching(`^idol-fan-2027-03-01-\\d{6}\\.${isAndroid ? 'jpg' : 'png'}$`),
+  picture: 'picture 1',
+};
+const KEPT = 'documents/photos';
+
+const runAndroid9 = () => isAndroid && Object.defineProperty(Platform, 'Version', { value: 28 });
+const shownPicture = () => {
+  const { uri } = screen.getByTestId('photo', { includeHiddenElements: true }).props.source;
+  return disk.files()[uri.slice('file://'.length)];
+};
+
+async function takePhoto() {
+  await startPosing();
+  await press('Take photo');
+}
+
+test('a double tap takes one photo, which is kept outside backups and not in the album', async () => {
+  await startPosing();
+  const shutter = button('Take photo');
+  fireEvent.press(shutter);
+  fireEvent.press(shutter);
+  await settle();
+  expect([ar.screenshots, shownPicture(), album.photos()]).toEqual([1, 'picture 1', []]);
+
+  await press('Retake');
+  expect(foldersWithPictures()).toEqual([KEPT]);
+  // Android's rules exclude every file instead.
+  expect(disk.isExcludedFromBackup(`/app/${KEPT}/any`)).toBe(!isAndroid);
+});
+
+test('a failed capture says so, and the next one works', async () => {
+  ar.screenshotError = 3;
+  await takePhoto();
+  expect(screen.getByText(/couldn’t be taken/)).toBeOnTheScreen();
+  expect(foldersWithPictures()).toEqual([]);
+
+  ar.screenshotError = null;
+  await press('Take photo');
+  expect(shownPicture()).toBe('picture 1');
+});
+
+test('a failed save keeps the photo, and a good one adds it to the album once', async () => {
+  await takePhoto();
+  album.fill();
+  await press('Save');
+  expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+  expect(shownPicture()).toBe('picture 1');
+
+  album.fill(false);
+  await press('Save');
+  expect(screen.getByText('Saved to your album.')).toBeOnTheScreen();
+  expect(album.photos()).toEqual([PHOTO]);
+});
+
+onAndroid('Android 9 asks for storage, and then saves', async () => {
+  await takePhoto();
+  runAndroid9();
+  await press('Save');
+  expect(album.photos()).toEqual([PHOTO]);
+});
+
+test('with the album denied the photo can be shared, and cancelling is no failure', async () => {
+  await takePhoto();
+  runAndroid9();
+  album.refuseAccess();
+  await press('Save');
+  expect(screen.getByText(/isn’t allowed to add to your album/)).toBeOnTheScreen();
+  expect(album.photos()).toEqual([]);
+
+  shareSheet.cancel();
+  await press('Share');
+  expect(shareSheet.offers()).toEqual([{ ...PHOTO, type: isAndroid ? 'image/jpeg' : 'image/png' }]);
+  expect(screen.queryByText(/couldn’t be/)).toBeNull();
+});
+
+test('a photo that won’t fit is still on show, and is kept whole once there is room', async () => {
+  await startPosing();
+  disk.failWrites();
+  await press('Take photo');
+  expect(screen.getByText(/couldn’t be kept/)).toBeOnTheScreen();
+  expect(shownPicture()).toBe('picture 1');
+
+  disk.failWrites(false);
+  await press('Try again');
+  await press('Retake');
+  expect(foldersWithPictures()).toEqual([KEPT]);
+});
+
+test('after a restart a photo can be opened, shared, and deleted with its copies', async () => {
+  await takePhoto();
+  await press('Retake');
+  await relaunch();
+  await openCamera();
+  await press('Recent photos');
+  await press(/^Photo with your mascot/);
+  expect(shownPicture()).toBe('picture 1');
+  await press('Share');
+  expect(shareSheet.offers()).toMatchObject([PHOTO]);
+
+  await press('Delete');
+  await press('Delete');
+  expect(screen.getByText('No photos yet')).toBeOnTheScreen();
+  expect(foldersWithPictures()).toEqual([]);
+});
+
+test('Reset deletes the app’s photos and shared copies, and leaves the album alone', async () => {
+  await takePhoto();
+  await press('Save');
+  await press('Retake');
+  await findFloor();
+  await press('Take photo');
+  await press('Share');
+  await press('Retake');
+  await press('Back');
+  expect(foldersWithPictures()).toEqual(expect.arrayContaining([KEPT, 'caches/exports']));
+
+  await press(/^Settings/);
+  await press('Reset');
+  await press('Reset');
+  expect([foldersWithPictures(), album.photos()]).toEqual([[], [PHOTO]]);
+});
