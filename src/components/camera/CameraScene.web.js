@@ -58,8 +58,8 @@ export function CameraScene({ ref, figure, placement, size, ...props }) {
     placeAt: async (point) => spotAt(point, size),
     async capture() {
       if (!video.current || !stage.current) throw new Error('The camera has stopped.');
-      const paintFigure = stage.current.paintOn;
-      return takePicture({ video: video.current, mirrored, size, paintFigure });
+      const view = { video: video.current, mirrored, size, paintFigure: stage.current.paintOn };
+      return stage.current.whileFrozen(() => takePicture(view));
     },
   }));
 

@@ -56,6 +56,7 @@ export function createStage(canvas, onFailed) {
   let actor = null;
   let pixels = { width: 1, height: 1 };
   let isStale = false;
+  let isFrozen = false;
   let drawnAt = 0;
 
   /** @param {Size} size */
@@ -78,7 +79,8 @@ export function createStage(canvas, onFailed) {
   }
 
   renderer.setAnimationLoop((now) => {
-    if (!isStale && !(actor?.animate && now - drawnAt >= FRAME_MS)) return;
+    const isDue = isStale || (actor?.animate && now - drawnAt >= FRAME_MS);
+    if (isFrozen || !isDue) return;
     [isStale, drawnAt] = [false, now];
     try {
       actor?.animate?.(now);
@@ -113,6 +115,12 @@ export function createStage(canvas, onFailed) {
       draw(photo.canvas);
       photo.drawImage(canvas, 0, 0);
       isStale = true;
+    },
+
+    /** @type {<T>(work: () => Promise<T>) => Promise<T>} A browser encodes only between frames. */
+    whileFrozen(work) {
+      isFrozen = true;
+      return work().finally(() => (isFrozen = false));
     },
 
     dispose() {

@@ -34,6 +34,8 @@ export function useLiveVideo({ facing, onTracking, onFault }) {
     start().catch((error) => isWanted && fail(faultOf(error)));
     return () => {
       isWanted = false;
+      // Chromium holds on to a stopped track, and through its listener to the whole screen.
+      stream?.getTracks().forEach((track) => (track.onended = null));
       if (stream) stopStream(stream);
       player.srcObject = null;
     };
