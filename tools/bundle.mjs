@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const OUTPUT = 'dist/native';
+const MAX_KILOBYTES = 4500;
 /** @type {Record<string, string>} */
 const HERMESC = {
   darwin: 'osx-bin/hermesc',
@@ -45,4 +46,5 @@ for (const platform of ['ios', 'android']) {
   ]);
   const kilobytes = Math.round(statSync(path.join(ROOT, bytecode)).size / 1000);
   console.log(`${bytecode}  ${kilobytes} kB`);
+  if (kilobytes > MAX_KILOBYTES) throw new Error(`${bytecode} is over ${MAX_KILOBYTES} kB.`);
 }

@@ -10,7 +10,7 @@ export function ResetDialog({ reset, onCancel }) {
     <Dialog label="Reset" onClose={onCancel}>
       <Confirm
         question="Reset everything?"
-        detail="Your mascot, favourite, entries, alarms, fortunes, scores and everything else of yours will be deleted from this device. This can’t be undone."
+        detail="Your mascot, favourite, entries, alarms, photos, scores and everything else of yours will be deleted from the app. This can’t be undone."
         confirmLabel="Reset"
         onConfirm={() => reset().catch(() => setFailed(true))}
         onCancel={onCancel}

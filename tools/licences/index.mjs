@@ -17,7 +17,8 @@ const licences = Object.values(groupBy(notices, ({ licence, text }) => `${licenc
   (alike) => ({
     packages: [...new Set(alike.map(({ name }) => name))],
     licence: alike[0].licence,
-    text: alike[0].text,
+    // Licences share most of their paragraphs, and Hermes stores equal strings once.
+    paragraphs: alike[0].text.split('\n\n'),
   }),
 );
 const json = await format(JSON.stringify(licences), {

@@ -10,7 +10,7 @@ import licences from './licences.json';
 import { LinkRow } from './LinkRow';
 
 const PACKAGES = licences
-  .flatMap(({ packages, licence, text }) => packages.map((name) => ({ name, licence, text })))
+  .flatMap(({ packages, ...terms }) => packages.map((name) => ({ name, ...terms })))
   .sort((first, second) => (first.name < second.name ? -1 : 1));
 
 export function LicencesScreen() {
@@ -34,7 +34,7 @@ export function LicencesScreen() {
             {/* Focusable, so that a keyboard can scroll it. */}
             <View tabIndex={0}>
               <Text variant="caption" selectable>
-                {open.text}
+                {open.paragraphs.join('\n\n')}
               </Text>
             </View>
           </SheetPage>
