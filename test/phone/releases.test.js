@@ -2,6 +2,7 @@
 import {
   background,
   button,
+  disk,
   launch,
   network,
   permission,
@@ -13,11 +14,13 @@ import {
   storage,
 } from './phone';
 import { createHash } from 'node:crypto';
+import { Platform } from 'react-native';
 import { MascotFigure } from '../../src/components/mascot/MascotFigure';
 import { MenuIcon } from '../../src/components/MenuIcon';
 import { mascotLook } from '../../src/utils/mascot/look';
 import release010 from '../fixtures/saved/0.1.0.json';
 import release020 from '../fixtures/saved/0.2.0.json';
+import release030 from '../fixtures/saved/0.3.0.json';
 import { DEADLINE, NEWS, sampleManifest } from '../support/sampleManifest.mjs';
 import { SONGS } from '../support/sampleSongs.mjs';
 import { STORIES } from '../support/sampleStories.mjs';
@@ -103,6 +106,24 @@ test('what 0.1.0 saved opens whole', async () => {
 
 test('what 0.2.0 saved opens whole', async () => {
   await openAndRewrite(release020);
+  await expectSecondRelease();
+  await expectFirstRelease({ xp: 126 });
+});
+
+test('what 0.3.0 saved opens whole', async () => {
+  const file = '/app/documents/photos/1803920401120-e83b7574-deea-4d45-bbdc-d7c0be5b2cf8.jpg';
+  disk.setFile(file, 'picture');
+  await openAndRewrite(release030);
+  await press(/^Settings/);
+  if (Platform.OS === 'android')
+    expect(screen.getByRole('switch', { name: /ARCore/ })).toBeChecked();
+  await press('Back');
+  await press(/^Camera/);
+  await press(/^Recent photos/);
+  await press(/^Photo with your mascot/);
+  const { source } = screen.getByTestId('photo', { includeHiddenElements: true }).props;
+  expect(source.uri).toBe(`file://${file}`);
+  await relaunch();
   await expectSecondRelease();
   await expectFirstRelease({ xp: 126 });
 });
