@@ -17,4 +17,5 @@ const parser = new XMLParser({
 /** Attributes lose their prefix: `android:name` is `name`, and `tools:node` is `node`. */
 export const parseXml = (text) => parser.parse(text);
 
-export const dependencies = Object.keys(JSON.parse(readText('package.json')).dependencies);
+/** The app's libraries are bundled, so `dependencies` holds only what the editors' command loads. */
+export const dependencies = Object.keys(JSON.parse(readText('package.json')).devDependencies);
