@@ -1,9 +1,8 @@
 import axios from 'axios';
 import { ContentError } from './ContentError';
+import { MAX_BYTES, MAX_MEGABYTES } from './manifest';
 
 const TIMEOUT_SECONDS = 15;
-const MAX_MEGABYTES = 64;
-const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
 
 /**
  * @typedef {object} ContentSource

@@ -3,6 +3,9 @@ import { ContentError } from './ContentError';
 import * as field from './fields';
 import { isUsableTalent } from './records';
 
+export const MAX_MEGABYTES = 64;
+export const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
+
 const LISTS = ['talents', 'units', 'stories', 'songs', 'officialEntries'];
 
 const list = v.array(v.unknown());

@@ -3,11 +3,9 @@ import { DEADLINE, NEWS, TALENTS, sampleManifest } from '../../test/support/samp
 import { colourFromId } from '../utils/colour';
 import { ContentError } from './ContentError';
 import { parseManifest } from './manifest';
-import { readCatalogue } from './records';
+import { NO_CATALOGUE, readCatalogue } from './records';
 
-const NOTHING = { talents: [], units: [], entries: [], stories: [], songs: [] };
-
-const read = (changes, previous = NOTHING) =>
+const read = (changes, previous = NO_CATALOGUE) =>
   readCatalogue(parseManifest(JSON.stringify(sampleManifest(changes))), previous);
 const readEntry = (changes) => read({ officialEntries: [{ ...DEADLINE, ...changes }] }).entries[0];
 const ids = (records) => records.map(({ id }) => id);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import * as field from './fields';
 
-const outfitFields = v.object({
+export const outfitFields = v.object({
   modelUrl: field.minor(field.text),
   outfits: field.idList,
   outfitModels: v.fallback(v.record(v.string(), field.minor(field.text)), {}),

@@ -26,23 +26,26 @@ const KIND_COLOURS = {
   other: '#8E86A8',
 };
 
+/** @type {Catalogue} */
+export const NO_CATALOGUE = { talents: [], units: [], stories: [], songs: [], entries: [] };
+
 const withId = v.object({ id: field.text });
 
-const unitSchema = v.object({
+export const unitSchema = v.object({
   ...withId.entries,
   name: field.text,
   seriesName: field.minor(field.text),
   order: field.minor(field.wholeNumber),
 });
 
-const talentSchema = v.object({
+export const talentSchema = v.object({
   ...withId.entries,
   name: field.text,
   unitId: field.minor(field.text),
   colorHex: field.minor(field.colour),
 });
 
-const entrySchema = v.object({
+export const entrySchema = v.object({
   ...withId.entries,
   title: field.text,
   date: field.date,

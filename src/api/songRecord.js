@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { titleText } from '../utils/search/searchText';
 import * as field from './fields';
 
-const publishedSong = v.object({
+export const publishedSong = v.object({
   id: field.text,
   title: field.text,
   reading: field.minor(field.text),

@@ -15,10 +15,13 @@ const textOf = (value) =>
  * @param {unknown} record
  * @returns {Page}
  */
-function readPage(record) {
+export function readPage(record) {
   const { speaker, text = textOf(record), imageUrl } = Object(record);
   return { speaker: textOf(speaker), text: textOf(text), imageUrl: textOf(imageUrl) };
 }
+
+/** @param {Page} page */
+export const isShowable = (page) => Boolean(page.text || page.imageUrl);
 
 export const storySchema = v.object({
   id: field.text,
@@ -29,6 +32,6 @@ export const storySchema = v.object({
   publishedAt: field.optional(field.date),
   pages: v.pipe(
     v.nullish(v.array(v.unknown()), []),
-    v.transform((pages) => pages.map(readPage).filter((page) => page.text || page.imageUrl)),
+    v.transform((pages) => pages.map(readPage).filter(isShowable)),
   ),
 });

@@ -1,14 +1,13 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseManifest } from '../../src/api/manifest';
-import { readCatalogue } from '../../src/api/records';
+import { NO_CATALOGUE, readCatalogue } from '../../src/api/records';
 
 const ROOT = path.join(__dirname, '../..');
-const NOTHING = { talents: [], units: [], stories: [], songs: [], entries: [] };
 const GUESTS = ['Conductor', 'Mrs Oda', 'Ms Tachibana', 'Sota’s gran'];
 
 const manifest = parseManifest(readFileSync(path.join(ROOT, 'content/manifest.json'), 'utf8'));
-const { talents, stories, songs, entries } = readCatalogue(manifest, NOTHING);
+const { talents, stories, songs, entries } = readCatalogue(manifest, NO_CATALOGUE);
 const talentById = new Map(talents.map((talent) => [talent.id, talent]));
 const filesIn = (folder) => readdirSync(path.join(ROOT, folder)).sort();
 

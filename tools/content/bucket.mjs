@@ -2,15 +2,12 @@ import { readFile, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { DEMO_FOLDER, demoManifest } from './demoManifest.mjs';
 
-const MANIFEST = 'manifest.json';
+export const MANIFEST = 'manifest.json';
 
 /** @typedef {(key: string) => Promise<Buffer | string>} Bucket Rejects a key that it won't serve. */
 
-/**
- * @param {string} location A folder that holds `manifest.json`, or a manifest by any name.
- * @returns {Promise<Bucket>} It reads the disk on each request, so edits show at once.
- */
-export async function openBucket(location) {
+/** @param {string} location A folder that holds `manifest.json`, or a manifest by any name. */
+export async function locateContent(location) {
   const found = await stat(location).catch(() => {
     throw new Error(`There is no such folder or file: ${location}`);
   });
@@ -20,13 +17,29 @@ export async function openBucket(location) {
     throw new Error(`${location} has no ${MANIFEST}. Name the manifest file itself.`);
   });
   const isDemo = found.isDirectory() && folder === (await realpath(DEMO_FOLDER));
+  return { folder, manifest, isDemo };
+}
 
+/**
+ * Rejects if there is no such file.
+ *
+ * @type {(folder: string, key: string) => Promise<string | null>} Null for a hidden file, and with
+ *   that for any path or link that leads out through "..".
+ */
+export async function fileInside(folder, key) {
+  const file = await realpath(path.join(folder, key));
+  const relative = path.relative(folder, file);
+  const isHidden = relative.split(path.sep).some((step) => step.startsWith('.'));
+  return isHidden || path.isAbsolute(relative) ? null : file;
+}
+
+/** @type {(location: string) => Promise<Bucket>} It reads the disk on each request. */
+export async function openBucket(location) {
+  const { folder, manifest, isDemo } = await locateContent(location);
   return async (key) => {
     if (key === MANIFEST) return isDemo ? demoManifest(new Date()) : readFile(manifest);
-    const file = await realpath(path.join(folder, key));
-    // Refuses hidden files, and with them any path or link that leads out through "..".
-    const steps = path.relative(folder, file).split(path.sep);
-    if (steps.some((step) => step.startsWith('.'))) throw new Error(`Not content: ${key}`);
+    const file = await fileInside(folder, key);
+    if (!file) throw new Error(`Not content: ${key}`);
     return readFile(file);
   };
 }

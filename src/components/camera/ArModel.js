@@ -1,21 +1,15 @@
 import { Viro3DObject } from '@reactvision/react-viro/dist/components/Viro3DObject';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { readModel } from '../../services/platform/readModel';
+import { isCompressed, needsOtherFiles } from '../../utils/camera/gltf';
 import { fitModel } from '../../utils/camera/placement';
 import { gltfBounds } from './gltfBounds';
-
-/** Viro has no decoder for these, and a model that requires one has no plain meshes. */
-const COMPRESSION = /draco|meshopt|quantization|basisu/;
-
-/** @param {{uri?: string}} resource Viro would fetch it from wherever it points. */
-const isElsewhere = ({ uri }) => uri !== undefined && !uri.startsWith('data:');
 
 /** @param {string} uri */
 async function inspect(uri) {
   const gltf = await readModel(uri);
-  const { buffers = [], images = [], extensionsRequired = [] } = gltf;
   const fit = fitModel(gltfBounds(gltf));
-  if (!fit || [...buffers, ...images].some(isElsewhere) || COMPRESSION.test(extensionsRequired)) {
+  if (!fit || needsOtherFiles(gltf) || isCompressed(gltf)) {
     throw new Error('The model can’t be shown.');
   }
   /** @type {{name?: string}[]} */

@@ -1,8 +1,9 @@
+import { SAMPLE_BYTES } from './kinds';
+
 /** @import {AssetFiles, Draft} from '../platform/types' */
 /** @import {AssetKind} from './kinds' */
 
 const STALL_MS = 15_000;
-const SAMPLE_BYTES = 4096;
 
 /** @type {(draft: Draft, kind: AssetKind) => Promise<string | null>} */
 async function identify({ size, read }, kind) {

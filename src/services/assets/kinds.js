@@ -7,6 +7,9 @@
 
 export const MEGABYTE = 1024 * 1024;
 
+/** How much of a file is its `head`, and its `tail`. */
+export const SAMPLE_BYTES = 4096;
+
 /** @param {string} bytes */
 const littleEndian = (bytes) =>
   [...bytes].reduceRight((value, byte) => value * 256 + byte.charCodeAt(0), 0);
