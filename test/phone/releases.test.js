@@ -1,4 +1,5 @@
 // Each fixture is what a release really stored. Never edit one: add a migration instead.
+import './arPhone';
 import {
   background,
   button,

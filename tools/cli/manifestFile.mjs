@@ -48,7 +48,7 @@ export async function readManifestFile(file) {
   if (size > MAX_BYTES) {
     throw new Error(`${file} is over ${MAX_MEGABYTES} MB, which is the most that the app takes.`);
   }
-  const text = decode(await readFile(file), 'utf-8');
+  const text = decode(await readFile(file), 'UTF-8');
   const garbled = text.indexOf('\uFFFD');
   if (garbled >= 0) {
     throw new Error(

@@ -6,6 +6,8 @@ import { tabs } from '../platform/tabs';
 import { fanActions } from '../store/fanSlice';
 import { resetFan, saveNow } from '../store/fanThunks';
 
+jest.mock('@dr.pogodin/react-native-fs', () => require('../../../test/fakes/fs'));
+
 let lock;
 
 /** A tab that never hears from the others, which is the worst that a browser can do. */
