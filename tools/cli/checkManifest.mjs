@@ -15,7 +15,7 @@ import {
 /** @import {Checked, RecordCheck} from './checkRecords.mjs' */
 /** @import {Complain, Problem} from './problems.mjs' */
 
-/** @typedef {{utcOffset?: number, lists: Record<string, Checked[]>}} Content Its usable records. */
+/** @typedef {{utcOffset?: number, lists: Record<string, Checked[]>}} Content */
 
 /** @type {Record<string, {schemas: Parameters<typeof checkFields>[0], check?: RecordCheck}>} */
 const LISTS = {
@@ -35,23 +35,23 @@ function checkList(list, records, top, problems) {
   const checkNames = unknownFieldCheck([...Object.keys(schemas), 'source']);
   /** @type {Map<string, number>} */
   const firstWithId = new Map();
-  return records.flatMap((record, index) => {
+  return records.map((record, index) => {
     const typed = typeof record === 'object' ? Object(record) : {};
     const id = field.isBlank(typed.id) ? undefined : String(typed.id).trim();
     /** @type {Complain} */
     const complain = (finding) => void problems.push({ ...finding, list, index, id });
     const { clean, isUsable } = checkFields(schemas, typed, complain);
     checkNames(typed, complain);
-    const checked = { typed, clean, complain };
+    const first = firstWithId.get(clean.id);
+    const checked = { typed, clean, complain, isUsable: isUsable && first === undefined };
     check?.(checked, top);
 
-    const first = firstWithId.get(clean.id);
     if (first !== undefined) {
       const cause = 'an earlier record has the same id, so the app drops this one';
       const fix = 'Give the new record an id of its own. Never change one that is published.';
       complain({ level: 'error', field: 'id', cause, fix, detail: `as record ${first + 1}` });
     } else if (clean.id) firstWithId.set(clean.id, index);
-    return isUsable && first === undefined ? [checked] : [];
+    return checked;
   });
 }
 
@@ -73,7 +73,7 @@ export function checkManifest(manifest, problems) {
     }
     lists[list] = isList ? checkList(list, typed[list], top, problems) : [];
   }
-  if (Array.isArray(typed.talents) && lists.talents.length === 0) {
+  if (Array.isArray(typed.talents) && !lists.talents.some(({ isUsable }) => isUsable)) {
     const cause = 'none can be used, so the app refuses the whole manifest';
     complain({ level: 'error', field: 'talents', cause, fix: 'Add one with an id and a name.' });
   }

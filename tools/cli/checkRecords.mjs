@@ -12,6 +12,7 @@ import { quote } from './problems.mjs';
  * @typedef {object} Checked
  * @property {any} typed
  * @property {any} clean
+ * @property {boolean} isUsable
  * @property {Complain} complain
  *
  * @typedef {(record: Checked, manifest: {utcOffset?: number}) => void} RecordCheck
@@ -41,10 +42,12 @@ export function checkOutfits({ typed, clean, complain }) {
   clean.outfits = offered;
 }
 
+/** @type {(story: {pages?: unknown}) => any[]} */
+export const typedPages = ({ pages }) => (Array.isArray(pages) ? pages : []);
+
 /** @type {RecordCheck} */
 export function checkPages({ typed, complain }) {
-  /** @type {any[]} */
-  const pages = Array.isArray(typed.pages) ? typed.pages : [];
+  const pages = typedPages(typed);
   if (pages.length === 0) {
     const cause = 'there are none, so fans see an empty story';
     complain({ level: 'warning', field: 'pages', cause, fix: 'Add pages, or remove the story.' });
@@ -92,7 +95,7 @@ export function checkZone({ clean, complain }, manifest) {
 /** @param {Record<string, Checked[]>} lists */
 export function checkReferences(lists) {
   for (const [field, list] of Object.entries({ unitId: 'units', talentIds: 'talents' })) {
-    const ids = new Set(lists[list].map(({ clean }) => clean.id));
+    const ids = new Set(lists[list].map(({ clean }) => clean.id).filter(Boolean));
     const guess = guesser([...ids]);
     const cause = `it names an id that is not in ${list}, which the app ignores`;
     for (const { clean, complain } of Object.values(lists).flat()) {

@@ -74,6 +74,8 @@ export function recordLines(text) {
       if (path.length === 2) lines.set(path.join('.'), line + 1);
       return path.length < 2;
     },
+    // The visitor leaves a skipped record only if it has this.
+    onObjectEnd() {},
   });
   return lines;
 }

@@ -40,7 +40,8 @@ export function makeRelease({ content: { utcOffset, lists }, assets, today }) {
   });
 
   /** @param {string} list */
-  const records = (list) => lists[list].map(({ clean }) => clean);
+  const records = (list) =>
+    lists[list].filter(({ isUsable }) => isUsable).map(({ clean }) => clean);
   const [due, withheld] = partition(records('stories'), (story) => isPublished(story, today));
   const manifest = {
     utcOffset: offsetField(utcOffset),

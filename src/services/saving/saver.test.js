@@ -8,11 +8,11 @@ import { resetFan, saveNow } from '../store/fanThunks';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('../../../test/fakes/fs'));
 
-let lock;
+let locks;
 
 /** A tab that never hears from the others, which is the worst that a browser can do. */
 async function openTab() {
-  const exclusively = (_name, work) => (lock = lock.then(work, work));
+  const exclusively = (name, work) => (locks[name] = Promise.resolve(locks[name]).then(work, work));
   const { store } = await launch({
     storage: createAsyncStorage('fan'),
     tabs: { ...tabs, exclusively },
@@ -53,7 +53,7 @@ const savedFan = async () => (await openTab()).getState().fan;
 
 function wipe() {
   control.reset();
-  lock = Promise.resolve();
+  locks = {};
 }
 
 beforeEach(() => {

@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { writeFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { launchChromium } from '../../tools/chromium.mjs';
+import { onboard, press, see } from '../browser/fan.mjs';
+import { DEADLINE, TALENTS, sampleManifest } from '../support/sampleManifest.mjs';
+import { NOTE, png } from '../support/sampleStories.mjs';
+import { COMMAND, folderWith } from './folder.mjs';
+
+async function preview(t, folder) {
+  const child = spawn(process.execPath, [COMMAND, 'preview', folder], {
+    env: { ...process.env, PORT: '0' },
+  });
+  t.after(() => child.kill());
+  let output = '';
+  const url = await new Promise((resolve, reject) => {
+    child.on('exit', () => reject(new Error(output)));
+    child.stdout.on('data', (text) => {
+      const [address] = /http:\S+/.exec((output += text)) ?? [];
+      if (address) resolve(address);
+    });
+  });
+  return { url, output: () => output };
+}
+
+const STORY = { ...NOTE, publishedAt: '2020-01-05', original: true };
+
+test('edits show on reload, with no change of version', async (t) => {
+  const folder = await folderWith(t, sampleManifest({ stories: [STORY] }));
+  const { url, output } = await preview(t, folder);
+  const browser = await launchChromium();
+  t.after(() => browser.close());
+  const page = await browser.newPage();
+  await page.goto(url);
+  await onboard(page, { allow: false });
+  await press(page, /^Stories/);
+  await see(page, NOTE.title);
+
+  const save = (text) => writeFile(`${folder}/manifest.json`, text);
+  await save(JSON.stringify(sampleManifest({ stories: [{ ...STORY, title: 'Second draft' }] })));
+  await page.reload();
+  await see(page, 'Second draft');
+
+  await save('{"units": [],}');
+  await page.goto(`${url}settings`);
+  await see(page, 'not valid JSON');
+  assert.match(output(), /a trailing comma/);
+});
+
+test('a manifest as editors save it gives fans what a clean one does', async (t) => {
+  const page = { text: 'Hello', imageUrl: 'roof.png' };
+  const clean = sampleManifest({
+    talents: [TALENTS.pink],
+    officialEntries: [DEADLINE],
+    stories: [{ ...STORY, pages: [page] }],
+  });
+  const typed = JSON.stringify(
+    {
+      ...clean,
+      utcOffset: 'UTC+9',
+      talents: [
+        { ...TALENTS.pink, name: ' Momo ', colorHex: 'ff69b4', modelUrl: '', outfits: null },
+      ],
+      officialEntries: [
+        {
+          ...DEADLINE,
+          date: '10 March 2027',
+          time: '12:00 PM',
+          kind: 'Event Application',
+          note: '',
+          talentIds: 'pink',
+          secret: 'Not yet',
+        },
+      ],
+      stories: [
+        {
+          ...STORY,
+          publishedAt: '2020/1/5',
+          original: 'TRUE',
+          pages: [{ ...page, speaker: null, imageUrl: ' ./Roof.PNG' }],
+        },
+      ],
+    },
+    null,
+    2,
+  ).replaceAll('\n', '\r\n');
+
+  async function served(text) {
+    const folder = await folderWith(
+      t,
+      {},
+      { 'manifest.json': text, 'roof.png': png(), 'draft.png': png(2) },
+    );
+    const { url } = await preview(t, folder);
+    const manifest = await (await fetch(`${url}content/manifest.json`)).json();
+    const statusOf = async (name) => (await fetch(`${url}content/${name}`)).status;
+    assert.equal(await statusOf(manifest.stories[0].pages[0].imageUrl), 200);
+    assert.equal(await statusOf('draft.png'), 403);
+    return { ...manifest, contentVersion: 0 };
+  }
+  const expected = await served(JSON.stringify(clean));
+  assert.deepEqual(await served(`\uFEFF${typed}`), expected);
+  assert.deepEqual(await served(Buffer.from(`\uFEFF${typed}`, 'utf16le')), expected);
+});
