@@ -3,6 +3,7 @@
 import { chmod, readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
+import { repairGlobalGitInstall } from './globalInstall.mjs';
 
 /** @param {string} relative */
 const inProject = (relative) => fileURLToPath(new URL(`../${relative}`, import.meta.url));
@@ -53,6 +54,8 @@ const { values: options } = parseArgs({ options: { cli: { type: 'boolean' } } })
 
 // npm runs `prepare` after `npm ci` too, where nothing is being packed.
 if (process.env.npm_command !== 'ci') {
+  await import('./install.mjs');
   await buildCommand();
   if (!options.cli) await buildApp();
+  repairGlobalGitInstall();
 }
