@@ -45,6 +45,8 @@ export async function openS3(address) {
   const [, Bucket, prefix = ''] = /^s3:\/\/([a-z\d][a-z\d.-]+)(?:\/(.*))?$/.exec(address) ?? [];
   if (!Bucket) throw new Error('The bucket must be written like s3://my-bucket.');
   const root = [...prefix.split('/').filter(Boolean), 'content/'].join('/');
+  // The SDK is pinned, so its notice about later releases is nothing that an editor can act on.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const client = new S3Client({
     // S3 redirects from there to the bucket's own region.
     region: await new S3Client().config.region().catch(() => 'us-east-1'),
