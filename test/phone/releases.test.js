@@ -22,6 +22,7 @@ import { mascotLook } from '../../src/utils/mascot/look';
 import release010 from '../fixtures/saved/0.1.0.json';
 import release020 from '../fixtures/saved/0.2.0.json';
 import release030 from '../fixtures/saved/0.3.0.json';
+import release040 from '../fixtures/saved/0.4.0.json';
 import { DEADLINE, NEWS, sampleManifest } from '../support/sampleManifest.mjs';
 import { SONGS } from '../support/sampleSongs.mjs';
 import { STORIES } from '../support/sampleStories.mjs';
@@ -111,10 +112,13 @@ test('what 0.2.0 saved opens whole', async () => {
   await expectFirstRelease({ xp: 126 });
 });
 
-test('what 0.3.0 saved opens whole', async () => {
+test.each([
+  ['0.3.0', release030],
+  ['0.4.0', release040],
+])('what %s saved opens whole', async (_release, rows) => {
   const file = '/app/documents/photos/1803920401120-e83b7574-deea-4d45-bbdc-d7c0be5b2cf8.jpg';
   disk.setFile(file, 'picture');
-  await openAndRewrite(release030);
+  await openAndRewrite(rows);
   await press(/^Settings/);
   if (Platform.OS === 'android')
     expect(screen.getByRole('switch', { name: /ARCore/ })).toBeChecked();
