@@ -102,14 +102,15 @@ function readEntry(record, agencyOffset) {
  * @param {T[]} previous
  * @param {(record: unknown, lastGood?: T) => T | null} readRecord
  * @param {(id: string) => string} [toId]
- * @returns {T[]}
+ * @returns {Generator<void, T[]>}
  */
-function readList(records, previous, readRecord, toId = (id) => id) {
+function* readList(records, previous, readRecord, toId = (id) => id) {
   const lastGood = new Map(previous.map((record) => [record.id, record]));
   /** @type {Map<string, T>} */
   const kept = new Map();
   let everyIdIsReadable = true;
   for (const record of records) {
+    yield;
     const identified = read(withId, record);
     if (!identified) {
       everyIdIsReadable = false;
@@ -127,21 +128,34 @@ function readList(records, previous, readRecord, toId = (id) => id) {
 }
 
 /**
+ * Stops at each record, so that a caller can spread the work out.
+ *
  * @param {Manifest} manifest
  * @param {Catalogue} previous The last good copy of each record.
- * @returns {Catalogue}
+ * @returns {Generator<void, Catalogue>}
  */
-export function readCatalogue(manifest, previous) {
+export function* readCatalogueInSteps(manifest, previous) {
   return {
-    talents: readList(manifest.talents, previous.talents, readTalent),
-    units: readList(manifest.units, previous.units, (record) => read(unitSchema, record)),
-    stories: readList(manifest.stories, previous.stories, (record) => read(storySchema, record)),
-    songs: readList(manifest.songs, previous.songs, (record) => read(songSchema, record)),
-    entries: readList(
+    talents: yield* readList(manifest.talents, previous.talents, readTalent),
+    units: yield* readList(manifest.units, previous.units, (record) => read(unitSchema, record)),
+    stories: yield* readList(manifest.stories, previous.stories, (record) =>
+      read(storySchema, record),
+    ),
+    songs: yield* readList(manifest.songs, previous.songs, (record) => read(songSchema, record)),
+    entries: yield* readList(
       manifest.officialEntries,
       previous.entries,
       (record) => readEntry(record, manifest.utcOffset),
       (id) => entryId('official', id),
     ),
   };
+}
+
+/** @type {(manifest: Manifest, previous: Catalogue) => Catalogue} */
+export function readCatalogue(manifest, previous) {
+  const steps = readCatalogueInSteps(manifest, previous);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }

@@ -76,16 +76,14 @@ export function createContentCache({ files, contentSource: { manifestUrl } }) {
     async replace(parts, details) {
       const revision = nanoid(10);
       const isNew = (/** @type {string} */ name) => name.startsWith(`part-${revision}-`);
-      const writes = await Promise.allSettled(
-        Object.entries(parts).map(([part, value]) =>
-          files.write(fileOf(revision, part), JSON.stringify(value)),
-        ),
-      );
-      const failed = writes.find((write) => write.status === 'rejected');
-      if (failed) {
+      try {
+        for (const [part, value] of Object.entries(parts)) {
+          await files.write(fileOf(revision, part), JSON.stringify(value));
+        }
+      } catch (error) {
         // On a nearly full device, half a revision would take the room that the fan's data needs.
         await removeParts(isNew);
-        throw failed.reason;
+        throw error;
       }
       await writeHead({ ...details, format: FORMAT, manifestUrl, revision });
       await removeParts((name) => !isNew(name));

@@ -10,10 +10,11 @@ import { ARRIVALS, ROSTER, SONGS, STORIES, shelfPart } from './partNames';
 const PAGES_ON_A_SHELF = 500;
 
 /** @param {Entry[]} entries */
-function splitByMonth(entries) {
+function* splitByMonth(entries) {
   /** @type {Record<string, Entry[]>} */
   const months = {};
   for (const entry of entries) {
+    yield;
     for (const month of possibleMonths(entry)) (months[month] ??= []).push(entry);
   }
   return months;
@@ -40,8 +41,8 @@ function shelve(stories) {
  * @param {Omit<import('../../api/records').Catalogue, 'stories'> & {stories: Story[]}} catalogue
  * @param {import('../../utils/stories/arrivals').Arrivals} arrivals
  */
-export function splitCatalogue({ entries, songs, stories, ...roster }, arrivals) {
-  const months = splitByMonth(entries);
+export function* splitCatalogue({ entries, songs, stories, ...roster }, arrivals) {
+  const months = yield* splitByMonth(entries);
   return {
     months: Object.keys(months).sort(),
     parts: {

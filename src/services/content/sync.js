@@ -1,12 +1,13 @@
 import { ContentError } from '../../api/ContentError';
 import { fetchManifest } from '../../api/fetchManifest';
 import { parseManifest } from '../../api/manifest';
-import { readCatalogue } from '../../api/records';
+import { readCatalogueInSteps } from '../../api/records';
 import { localDate } from '../../utils/dates';
 import { listArrivals } from '../../utils/stories/arrivals';
 import { contentActions } from '../store/contentSlice';
 import { followContent } from './follow';
 import { readLastGood, withKeptPages } from './lastGood';
+import { createPacer, runPaced } from './pacer';
 import { rereadHead } from './parts';
 import { splitCatalogue } from './split';
 
@@ -26,14 +27,13 @@ const applyManifest =
       return cache.writeHead({ ...head, etag });
     }
     const { catalogue: previous, arrivals } = await readLastGood(cache, head, getState().fan);
-    const catalogue = readCatalogue(manifest, previous);
+    const pace = createPacer(() => getState().device.inForeground);
+    const catalogue = await runPaced(readCatalogueInSteps(manifest, previous), pace);
     const stories = await withKeptPages(cache, head, catalogue.stories);
     const lastSyncAt = Date.now();
     const before = arrivals && { stories: previous.stories, arrivals };
-    const { parts, months } = splitCatalogue(
-      { ...catalogue, stories },
-      listArrivals(stories, before, localDate(lastSyncAt)),
-    );
+    const news = listArrivals(stories, before, localDate(lastSyncAt));
+    const { parts, months } = await runPaced(splitCatalogue({ ...catalogue, stories }, news), pace);
     await cache.replace(parts, { contentVersion, etag, lastSyncAt, months });
   };
 

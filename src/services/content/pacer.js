@@ -1,0 +1,27 @@
+/** Short enough that a tap which lands in a slice is still answered within a few frames. */
+const SLICE_MS = 10;
+
+/**
+ * Lets taps through during long work, which awaits the result between its steps.
+ *
+ * @param {() => boolean} isWatched Out of sight nobody taps, and timers are slowed or stopped.
+ * @returns {() => Promise<void> | undefined}
+ */
+export function createPacer(isWatched) {
+  let sliceBegan = performance.now();
+  async function giveWay() {
+    await new Promise((resolve) => setTimeout(resolve));
+    sliceBegan = performance.now();
+  }
+  return () => (performance.now() - sliceBegan > SLICE_MS && isWatched() ? giveWay() : undefined);
+}
+
+/** @type {<T>(steps: Generator<void, T>, pace: ReturnType<typeof createPacer>) => Promise<T>} */
+export async function runPaced(steps, pace) {
+  for (;;) {
+    const pause = pace();
+    if (pause) await pause;
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
