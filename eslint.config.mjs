@@ -13,6 +13,28 @@ const HEAVY_ROOTS = [
   { name: '@reactvision/react-viro', message: "Import its 'dist/components/…' file." },
 ];
 
+/** Node and browsers have these, so tests would pass. Phones lack them, or have only a part. */
+const NOT_ON_PHONES = {
+  globals: ['crypto', 'navigator', 'structuredClone', 'TextDecoder', 'URL', 'URLSearchParams'],
+  statics: {
+    AbortSignal: ['abort', 'any', 'timeout'],
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    signal: ['reason'],
+  },
+  methods: ['isWellFormed', 'throwIfAborted', 'toSorted', 'toWellFormed'],
+};
+const NOT_IN_HERMES = 'Hermes and React Native lack this, or a part of it.';
+
 const refuseFile = (message) => ({
   'no-restricted-syntax': ['error', { selector: 'Program', message }],
 });
@@ -60,9 +82,21 @@ export default [
       'no-restricted-imports': ['error', { paths: HEAVY_ROOTS }],
       'no-restricted-properties': [
         'error',
-        { object: 'Intl', property: 'Segmenter', message: 'Not in Hermes. Use utils/typedText.' },
-        { object: 'AbortSignal', property: 'timeout', message: 'Use an AbortController.' },
+        ...Object.entries(NOT_ON_PHONES.statics).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: NOT_IN_HERMES })),
+        ),
+        ...NOT_ON_PHONES.methods.map((property) => ({ property, message: NOT_IN_HERMES })),
         { object: 'Alert', property: 'alert', message: 'Silent in a browser. Use Confirm.' },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.js', 'App.js', 'index.js'],
+    ignores: ['**/*.{test,web}.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NOT_ON_PHONES.globals.map((name) => ({ name, message: NOT_IN_HERMES })),
       ],
     },
   },

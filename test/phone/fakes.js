@@ -1,4 +1,5 @@
 // Puts the strict fakes in place of every native library. Everything of the app's own is real.
+import '../fakes/hermes';
 import 'react-native-gesture-handler/jestSetup';
 import { FakeXMLHttpRequest } from '../fakes/network';
 
