@@ -108,6 +108,7 @@ test('after a restart a photo can be opened, shared, and deleted with its copies
   await relaunch();
   await openCamera();
   await press('Recent photos');
+  expect(screen.getByText('1 photo · on this device only')).toBeOnTheScreen();
   await press(/^Photo with your mascot/);
   expect(shownPicture()).toBe('picture 1');
   await press('Share');

@@ -13,7 +13,6 @@ import { layout } from '../../components/tokens';
 import { useLeaveWarning } from '../../hooks/useLeaveWarning';
 import { useAppDispatch } from '../../hooks/useStore';
 import { deletePhoto } from '../../services/photos/library';
-import { photoLabel } from './labels';
 import { PhotoNotice } from './PhotoNotice';
 import { Print } from './Print';
 import { useExport } from './useExport';
@@ -69,7 +68,7 @@ export function PhotoPreview({ photo, uri, fresh, onClose }) {
         />
       }
     >
-      {uri && <Print uri={uri} label={photoLabel(photo)} />}
+      {uri && <Print uri={uri} photo={photo} />}
       {uri === null && <PhotoNotice about="missing" />}
       {fresh?.keepFailed && <PhotoNotice about="keepFailed" onRetry={fresh.keep} />}
       {outcome && outcome !== 'offered' && <PhotoNotice about={outcome} />}

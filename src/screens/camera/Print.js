@@ -1,12 +1,24 @@
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { layout, radius } from '../../components/tokens';
+import { layout, space } from '../../components/tokens';
 import { LENS } from './colours';
+import { photoLabel } from './labels';
+import { PrintCaption, paper } from './PrintCaption';
 
-/** @param {{uri: string, label: string}} props The whole photo, as large as there is room for. */
-export function Print({ uri, label }) {
+const MARGIN = space.md;
+/** Leaves the caption its room beside a very tall photo. */
+const NARROWEST = 200;
+const SHORTEST = 200;
+
+/**
+ * The whole photo as an instant print, as large as there is room for.
+ *
+ * @param {{uri: string, photo: import('../../utils/camera/photos').Photo}} props
+ */
+export function Print({ uri, photo }) {
   const [room, setRoom] = useState({ width: 0, height: 0 });
-  const [shape, setShape] = useState(0);
+  const [captionHeight, setCaptionHeight] = useState(0);
+  const [shape, setShape] = useState(3 / 4);
   useEffect(() => {
     Image.getSize(
       uri,
@@ -14,30 +26,45 @@ export function Print({ uri, label }) {
       () => {},
     );
   }, [uri]);
-  const width = Math.min(room.width, room.height * shape);
+  const tallest = room.height - captionHeight - 2 * MARGIN;
+  const width = Math.max(0, Math.min(room.width - 3 * MARGIN, tallest * shape));
 
   return (
     <View
       accessible
       role="img"
-      aria-label={label}
+      aria-label={photoLabel(photo)}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-      style={[layout.fill, styles.room]}
+      style={[layout.fill, { minHeight: SHORTEST + captionHeight }]}
     >
-      <View style={[layout.decoration, layout.centre]}>
-        <Image
-          aria-hidden
-          testID="photo"
-          source={{ uri }}
-          resizeMode="contain"
-          style={width ? [styles.print, { width, height: width / shape }] : StyleSheet.absoluteFill}
-        />
+      <View style={[layout.decoration, layout.centre, !width && styles.unmeasured]}>
+        <View style={[paper, styles.print]}>
+          <Image
+            aria-hidden
+            testID="photo"
+            source={{ uri }}
+            resizeMode="contain"
+            style={[styles.picture, { width, height: width / shape }]}
+          />
+          <View
+            onLayout={({ nativeEvent }) => setCaptionHeight(nativeEvent.layout.height)}
+            style={{ width: Math.max(width, NARROWEST) }}
+          >
+            <PrintCaption large photo={photo} />
+          </View>
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { minHeight: 160 },
-  print: { borderRadius: radius.md, backgroundColor: LENS.dark },
+  unmeasured: { opacity: 0 },
+  print: {
+    alignItems: 'center',
+    padding: MARGIN,
+    paddingBottom: 0,
+    transform: [{ rotate: '-1.5deg' }],
+  },
+  picture: { borderRadius: 2, backgroundColor: LENS.dark },
 });

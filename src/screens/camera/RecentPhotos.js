@@ -1,52 +1,78 @@
 import chunk from 'lodash/chunk';
+import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCardStyle } from '../../components/Card';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { layout, radius, space } from '../../components/tokens';
+import { layout, space } from '../../components/tokens';
 import { useFan } from '../../hooks/useStore';
+import { useTheme } from '../../hooks/useTheme';
+import { plural } from '../../utils/plural';
 import { photoLabel } from './labels';
+import { PrintCaption, paper } from './PrintCaption';
 import { Thumbnail } from './Thumbnail';
 
 /** @import {Photo} from '../../utils/camera/photos' */
 
-const COLUMNS = [0, 1, 2];
+const TILTS = ['-2deg', '1.5deg', '1deg', '-1.5deg'];
+
+/** @param {{photo: Photo, place: number, onOpen: (photo: Photo) => void}} props */
+function SmallPrint({ photo, place, onOpen }) {
+  const { well } = useTheme();
+  return (
+    <Touchable
+      aria-label={photoLabel(photo)}
+      onPress={() => onOpen(photo)}
+      style={[paper, styles.print, { transform: [{ rotate: TILTS[place % TILTS.length] }] }]}
+    >
+      <View style={[layout.centre, styles.picture, { backgroundColor: well }]}>
+        <Thumbnail photo={photo} />
+      </View>
+      <PrintCaption photo={photo} />
+    </Touchable>
+  );
+}
 
 /** @param {{onOpen: (photo: Photo) => void, onBack: () => void}} props */
 export function RecentPhotos({ onOpen, onBack }) {
   const photos = useFan((fan) => fan.photos);
-  const rows = useMemo(() => chunk([...photos].reverse(), COLUMNS.length), [photos]);
-  const { bottom } = useSafeAreaInsets();
-  const tile = [useCardStyle(), layout.centre, styles.tile];
+  const rows = useMemo(() => chunk([...photos].reverse(), 2), [photos]);
+  const hasPhotos = photos.length > 0;
 
-  /** @param {{item: Photo[]}} info */
-  const renderRow = ({ item: row }) => (
+  /** @param {{item: Photo[], index: number}} info */
+  const renderRow = ({ item: row, index }) => (
     <View style={styles.row}>
-      {COLUMNS.map((column) => row[column]).map((photo, column) => (
-        <View key={photo?.id ?? column} style={layout.rest}>
-          {photo && (
-            <Touchable aria-label={photoLabel(photo)} onPress={() => onOpen(photo)} style={tile}>
-              <Thumbnail photo={photo} />
-            </Touchable>
-          )}
-        </View>
+      {row.map((photo, column) => (
+        <SmallPrint key={photo.id} place={2 * index + column} {...{ photo, onOpen }} />
       ))}
     </View>
   );
 
   return (
-    <Screen title="Recent photos" onBack={onBack} ownScroll>
+    <Screen
+      ownScroll
+      title="Recent photos"
+      onBack={onBack}
+      footer={
+        hasPhotos && <Button look="raised" label="Take another" icon={Camera} onPress={onBack} />
+      }
+    >
+      {hasPhotos && (
+        <Text variant="label" tone="onFill" style={[layout.gutter, styles.count]}>
+          {`${plural(photos.length, 'photo')} · on this device only`}
+        </Text>
+      )}
       <FlatList
         data={rows}
         renderItem={renderRow}
         keyExtractor={(_row, index) => String(index)}
-        initialNumToRender={5}
+        initialNumToRender={3}
         windowSize={3}
-        contentContainerStyle={[layout.gutter, { paddingBottom: bottom + space.sm }]}
+        contentContainerStyle={layout.gutter}
         ListEmptyComponent={
           <EmptyState
             icon={Images}
@@ -61,6 +87,8 @@ export function RecentPhotos({ onOpen, onBack }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm, paddingBottom: space.sm },
-  tile: { aspectRatio: 3 / 4, padding: 0, borderRadius: radius.sm, overflow: 'hidden' },
+  count: { paddingBottom: space.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between', paddingVertical: space.sm },
+  print: { width: '47.5%', padding: space.sm, paddingBottom: 0 },
+  picture: { aspectRatio: 3 / 4, borderRadius: 2, overflow: 'hidden' },
 });
