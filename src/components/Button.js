@@ -31,6 +31,8 @@ const LOOKS = {
 export function Button({ label, onPress, look = 'filled', icon, iconOnly, disabled, grow }) {
   const theme = useTheme();
   const { ground, tone } = LOOKS[look];
+  // A fill as pale or as dark as the card would leave the main action looking like the others.
+  const needsRing = look === 'filled' && theme.meter !== theme.fill;
   return (
     <Touchable
       aria-label={iconOnly ? label : undefined}
@@ -44,6 +46,7 @@ export function Button({ label, onPress, look = 'filled', icon, iconOnly, disabl
         disabled && styles.disabled,
         { backgroundColor: theme[ground] },
         borderOf(look === 'bare' ? theme.onFill : theme.hairline),
+        needsRing && [styles.ringed, borderOf(theme.meter)],
         look === 'raised' && { boxShadow: `0 3px 10px ${theme.shadow}` },
       ]}
     >
@@ -60,6 +63,7 @@ export function Button({ label, onPress, look = 'filled', icon, iconOnly, disabl
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', gap: space.sm, borderRadius: radius.round, borderWidth: 1 },
   labelled: { minHeight: 48, paddingHorizontal: 20, paddingVertical: space.sm, maxWidth: '100%' },
+  ringed: { borderWidth: 2 },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.55 },
 });

@@ -4,15 +4,15 @@ import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { layout, radius, space, inputType } from './tokens';
 
-/** @param {{label: string, value: string, onChange: (value: string) => void}} props */
-export function SearchBox({ label, value, onChange }) {
+/** @param {{label: string, placeholder?: string, value: string, onChange: (value: string) => void}} props */
+export function SearchBox({ label, placeholder = label, value, onChange }) {
   const theme = useTheme();
   return (
     <View>
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={theme.muted}
         value={value}
         onChangeText={onChange}

@@ -80,7 +80,12 @@ export function TalentPicker({ selectedId, onSelect }) {
   return (
     <>
       <View style={[layout.gutter, layout.stack, styles.search]}>
-        <SearchBox label="Search talents and units" value={query} onChange={setQuery} />
+        <SearchBox
+          label="Search talents and units"
+          placeholder="Talent or unit"
+          value={query}
+          onChange={setQuery}
+        />
         {!rows && <ContentPending name="the talents" />}
         {rows?.length === 0 && (
           <Banner

@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { countCharacters } from '../utils/typedText';
 import { Field } from './Field';
@@ -24,6 +24,8 @@ export function TextField({ label, rule, error, ...props }) {
         <TextInput
           {...aria}
           autoComplete="off"
+          // Enter puts a phone's keyboard away. In a browser it would lose the fan's place.
+          blurOnSubmit={Platform.OS === 'web' ? false : undefined}
           placeholderTextColor={theme.muted}
           style={[box, inputType, props.multiline && styles.multiline, { color: theme.text }]}
           {...props}

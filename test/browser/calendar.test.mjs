@@ -65,6 +65,16 @@ test('the editor names bad fields in place and keeps what was typed', async (t) 
   assert.equal(await button(page, 'Next month').isDisabled(), true);
 });
 
+test('Enter in the title keeps the keyboard’s place in the editor', async (t) => {
+  const { page } = await openCalendar(t);
+  await fillEntry(page, { title: 'Fan' });
+  await page.getByLabel('Title').press('Enter');
+  // The browser build leaves a field on a timer.
+  await page.clock.runFor(100);
+  await page.keyboard.type(' meeting');
+  assert.equal(await page.getByLabel('Title').inputValue(), 'Fan meeting');
+});
+
 test('a date and a time can be typed key by key', async (t) => {
   const { page } = await openCalendar(t);
   await fillEntry(page, { title: 'Typed' });

@@ -18,7 +18,9 @@ import { canHide, iconStyleOf } from '../../utils/menu';
 
 /** @param {{label: string, glyph: import('../../components/Icon').Glyph, onPress?: () => void}} props */
 function Control({ label, glyph, onPress }) {
-  const { accent, hairline } = useTheme();
+  const { accent, hairline, muted } = useTheme();
+  // The lock explains something, so it stays readable where a spent arrow fades.
+  const idle = glyph === Lock ? muted : hairline;
   return (
     <Touchable
       aria-label={label}
@@ -26,7 +28,7 @@ function Control({ label, glyph, onPress }) {
       onPress={() => onPress?.()}
       style={layout.centre}
     >
-      <Icon glyph={glyph} size={22} color={onPress ? accent : hairline} />
+      <Icon glyph={glyph} size={22} color={onPress ? accent : idle} />
     </Touchable>
   );
 }

@@ -8,6 +8,12 @@ import { radius, space, textScale } from '../../components/tokens';
 
 const FEW_MOVES = 3;
 
+/** @param {number} scale Five digits must fit a third of the narrowest phone. */
+function variantAt(scale) {
+  if (scale > 1.8) return 'label';
+  return scale > 1.2 ? 'strong' : 'title';
+}
+
 /** @param {{label: string, value: number, tone?: import('../../components/Text').Tone}} props */
 function Figure({ label, value, tone }) {
   // A row that wrapped as the score grew would move the board under the finger.
@@ -17,7 +23,7 @@ function Figure({ label, value, tone }) {
       <Text variant="label" tone="muted">
         {label}
       </Text>
-      <Text variant={scale > 1.4 ? 'strong' : 'title'} tone={tone}>
+      <Text variant={variantAt(scale)} tone={tone}>
         {value}
       </Text>
     </View>

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Later } from '../../components/Later';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { borderOf, layout, radius, space } from '../../components/tokens';
+import { borderOf, radius, space, textWidth } from '../../components/tokens';
 import { useTheme } from '../../hooks/useTheme';
 import { dayText } from '../../utils/dateText';
 import { plural } from '../../utils/plural';
@@ -19,6 +19,8 @@ import { Cover, coloursOf, hallColour } from './CastArt';
 const detailsOf = ({ publishedAt, pageCount }) =>
   [publishedAt && dayText(publishedAt), pageCount ? plural(pageCount, 'page') : 'No pages yet']
     .filter(Boolean)
+    // A narrow row breaks between the two facts, never inside one.
+    .map((fact) => String(fact).replace(/ /g, '\u00A0'))
     .join(' · ');
 
 /** @param {{label: string, solid?: boolean}} props */
@@ -62,7 +64,7 @@ export const StoryRow = memo(
             <Cover colours={colours} seed={story.id} />
           </Later>
         </View>
-        <View style={[layout.rest, styles.words]}>
+        <View style={styles.words}>
           <Text variant="strong" numberOfLines={3}>
             {story.title}
           </Text>
@@ -95,14 +97,24 @@ export const StoryRow = memo(
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', padding: space.sm, marginBottom: space.sm, borderRadius: radius.md },
+  // The cover gives way first, on a narrow phone or with large text.
   cover: {
     width: 88,
-    height: 96,
+    minWidth: 48,
+    flexShrink: 100,
+    aspectRatio: 11 / 12,
     alignSelf: 'center',
     borderRadius: radius.sm,
     overflow: 'hidden',
   },
-  words: { justifyContent: 'center', gap: 2, paddingVertical: space.xs },
+  words: {
+    width: textWidth(162),
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: space.xs,
+  },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2 },
   tag: { maxWidth: '100%', paddingHorizontal: space.sm, borderRadius: radius.sm, borderWidth: 1 },
   mark: { width: 16, alignSelf: 'center', alignItems: 'center', marginRight: space.xs },
