@@ -11,24 +11,42 @@ const page = await browser.newPage({
   viewport: { width: 390, height: 800 },
   deviceScaleFactor: 1.5,
   timezoneId: 'Europe/London',
-  permissions: ['notifications'],
+  permissions: ['notifications', 'camera'],
 });
 
+// Chromium's own fake camera shows a green test card, so this one films a story's picture.
+await page.addInitScript(`
+  navigator.mediaDevices.getUserMedia = async () => {
+    const picture = Object.assign(new Image(), { src: '/content/images/practice-studio.jpg' });
+    await picture.decode();
+    const canvas = document.createElement('canvas');
+    Object.assign(canvas, { width: picture.width, height: picture.height });
+    setInterval(() => canvas.getContext('2d').drawImage(picture, 0, 0), 200);
+    return canvas.captureStream();
+  };
+`);
+
 /** @param {string | RegExp} name */
-const press = (name) => page.getByRole('button', { name }).first().click();
+const button = (name) => page.getByRole('button', { name }).first();
+
+/** @param {string | RegExp} name */
+const press = (name) => button(name).click();
 
 /** @param {string} name */
-async function shoot(name) {
+async function shoot(name, settle = 1000) {
   await page.getByTestId('mascot-flat').waitFor({ state: 'detached' });
-  await page.waitForTimeout(800);
+  await page.waitForTimeout(settle);
   await page.screenshot({ path: `docs/images/${name}.jpg`, quality: 85 });
 }
 
-/** @param {string} talent */
-async function favour(talent) {
+/** @type {(tile: string, talent: string) => Promise<void>} Opens a tile in a talent's colour. */
+async function open(tile, talent) {
   await page.goto(`${url}/favourite`);
+  await page.getByRole('searchbox').fill(talent);
   await press(talent);
   await press('Save');
+  await page.getByRole('searchbox').waitFor({ state: 'hidden' });
+  await press(new RegExp(`^${tile}`));
 }
 
 await page.goto(url);
@@ -40,21 +58,32 @@ await page.getByLabel('Mascot name').fill('Mochi');
 await press('Next');
 await press('Allow');
 await page.getByText('Glowing for').waitFor();
-await shoot('home');
+await shoot('home', 2000);
 
-await favour('Suzu');
-await press(/^Calendar/);
+await open('Calendar', 'Suzu');
 await press('Next month');
 await press(/day 12 /);
 await shoot('calendar');
 
-await favour('Yuzu');
-await press(/^Calendar/);
-await press('Next month');
-await press(/day 12 /);
-await press(/^Ticket deadline(?!.*early entry)/);
-await page.getByRole('checkbox', { name: '1 day' }).click();
-await shoot('alarm');
+await open('Stories', 'Anzu');
+await press(/^Table for Two Frauds/);
+await press('Next page');
+await shoot('story');
+
+await open('Fortune', 'Sumire');
+await press(/^Reveal/);
+await shoot('fortune', 4000);
+
+await open('Puzzle', 'Yuzu');
+await shoot('puzzle', 2000);
+
+await open('Music', 'Ichigo');
+await shoot('music');
+
+await open('Camera', 'Momo');
+await page.getByText('Talent', { exact: true }).click();
+await button('Take photo').click({ trial: true });
+await shoot('camera', 3000);
 
 await browser.close();
 server.close();
