@@ -1,0 +1,138 @@
+// A phone at the level of the `Platform` contract, which can fail or kill the app at any write.
+import { AppState } from 'react-native';
+import { tabs } from '../../src/services/platform/tabs';
+
+const IOS_PENDING_LIMIT = 64;
+/** A timer this short is the app giving way to the event loop. */
+const YIELD_MS = 100;
+
+export function createDevice(dice, now) {
+  const device = {
+    now,
+    rows: new Map(),
+    files: new Map(),
+    pending: new Map(),
+    /** Listed by the library, but forgotten by the OS. */
+    dropped: new Set(),
+    shown: new Set(),
+    permission: 'granted',
+    reply: null,
+    failing: { storage: false, files: false, notifications: false },
+    writesUntilKill: Infinity,
+    killedAt: null,
+  };
+  const timers = new Map();
+  let timerCount = 0;
+  let onAppState;
+
+  /** Calls take turns in a random order, and a killed app's calls do nothing. */
+  const call =
+    (work) =>
+    async (...values) => {
+      for (let turns = dice.between(0, 3); turns > 0; turns--) await null;
+      if (device.killedAt) throw new Error('Killed');
+      return work(...values);
+    };
+
+  const write = (part, work) =>
+    call((...values) => {
+      const isLast = device.writesUntilKill-- === 0;
+      if (isLast) device.killedAt = part;
+      if (device.failing[part] || (isLast && dice.chance(50))) throw new Error('Not written');
+      work(...values);
+      if (isLast) throw new Error('Killed');
+    });
+
+  const { rows, files, pending, dropped, shown } = device;
+  const rowOf = (key) => rows.get(key) ?? null;
+
+  device.platform = {
+    tabs,
+    protectStorage() {},
+    storage: {
+      getItem: call(rowOf),
+      getAllKeys: call(() => [...rows.keys()]),
+      getMany: call((keys) => Object.fromEntries(keys.map((key) => [key, rowOf(key)]))),
+      setMany: write('storage', (batch) => Object.entries(batch).map((row) => rows.set(...row))),
+      clear: write('storage', () => rows.clear()),
+    },
+    files: {
+      read: call((name) => files.get(name) ?? null),
+      list: call(() => [...files.keys()]),
+      write: write('files', (name, text) => files.set(name, text)),
+      remove: write('files', (name) => files.delete(name)),
+    },
+    notifications: {
+      ringsWhenClosed: true,
+      openSettings: null,
+      onOpen: () => () => {},
+      getPermission: call(() => device.permission),
+      requestPermission: call(() => device.permission),
+      isPunctual: call(() => true),
+      pendingIds: call(() => [...pending.keys()]),
+      schedule: write('notifications', (notification) => {
+        if (notification.fireAt <= device.now) throw new Error('That time has passed');
+        if (pending.size >= IOS_PENDING_LIMIT && !pending.has(notification.id)) return;
+        pending.set(notification.id, notification);
+        dropped.delete(notification.id);
+      }),
+      cancel: write('notifications', (id) => pending.delete(id)),
+      cancelAll: write('notifications', () => [pending, shown].forEach((each) => each.clear())),
+    },
+    contentSource: {
+      manifestUrl: 'http://localhost/manifest.json',
+      request: {
+        adapter: call(({ headers }) => {
+          if (!device.reply) throw new Error('Offline');
+          const { body, etag } = device.reply;
+          const status = etag && headers['If-None-Match'] === etag ? 304 : 200;
+          return { status, data: status === 200 ? body : '', headers: { etag } };
+        }),
+      },
+    },
+  };
+
+  function fireTimers(longest) {
+    const due = [...timers].filter(([, { delay }]) => delay <= longest);
+    for (const [id, { work }] of due) if (timers.delete(id)) work();
+    return due.length > 0;
+  }
+
+  return Object.assign(device, {
+    /** Takes over the clock, the timers and the app's state. Returns what puts them back. */
+    install() {
+      const replaced = [
+        [Date, 'now', () => device.now],
+        [globalThis, 'clearTimeout', (id) => timers.delete(id)],
+        [
+          globalThis,
+          'setTimeout',
+          (work, delay = 0) => {
+            timers.set(++timerCount, { work, delay });
+            return timerCount;
+          },
+        ],
+        [AppState, 'addEventListener', (_event, listener) => void (onAppState = listener)],
+      ].map(([owner, name, standIn]) => {
+        const real = owner[name];
+        owner[name] = standIn;
+        return () => (owner[name] = real);
+      });
+      return () => replaced.forEach((restore) => restore());
+    },
+    async settle() {
+      do await new Promise(setImmediate);
+      while (fireTimers(YIELD_MS));
+    },
+    /** Runs the app's once-a-minute work. */
+    beat: () => fireTimers(Infinity),
+    setAppState: (status) => onAppState(status),
+    ringWhatIsDue() {
+      for (const [id, { fireAt }] of pending) {
+        if (fireAt > device.now || dropped.has(id)) continue;
+        pending.delete(id);
+        shown.add(id);
+      }
+    },
+  });
+}

@@ -1,0 +1,29 @@
+import { liveYear } from './year';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('../fakes/fs'));
+
+const YEARS = Number(process.env.LIFE_YEARS ?? 50);
+const FIRST_SEED = Number(process.env.LIFE_SEED ?? 1);
+
+test(
+  `in ${YEARS} random years, nothing confirmed is lost and the OS holds the right alarms`,
+  async () => {
+    const counts = {};
+    const count = (name) => (counts[name] = (counts[name] ?? 0) + 1);
+    for (let seed = FIRST_SEED; seed < FIRST_SEED + YEARS; seed++) await liveYear(seed, count);
+    if (process.env.LIFE_YEARS) console.log(counts);
+    // The years must really have met the trouble that they are for.
+    if (YEARS < 50) return;
+    expect(Object.keys(counts).sort()).toEqual([
+      'checks with over 50 alarms',
+      'kills at files',
+      'kills at notifications',
+      'kills at rest',
+      'kills at storage',
+      'steps',
+      'steps with a failed save',
+      'syncs',
+    ]);
+  },
+  180_000 + YEARS * 2000,
+);
