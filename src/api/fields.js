@@ -9,10 +9,14 @@ import { isCalendarDate, twoDigits } from '../utils/dates';
 export const isBlank = (value) =>
   value === undefined || value === null || (typeof value === 'string' && value.trim() === '');
 
+/** Entries and talents are copied into the fan's data, where Android can't read a huge row. */
+const MAX_TEXT_LENGTH = 10_000;
+
 export const text = v.pipe(
   v.union([v.string(), v.number()]),
   v.transform((value) => String(value).trim()),
   v.nonEmpty(),
+  v.maxLength(MAX_TEXT_LENGTH),
 );
 
 /**
@@ -138,6 +142,7 @@ export const idList = v.fallback(
     v.transform((ids) =>
       ids.map((id) => v.parse(minor(text), id)).filter((id) => id !== undefined),
     ),
+    v.check((ids) => ids.join().length <= 10 * MAX_TEXT_LENGTH),
   ),
   () => [],
 );

@@ -7,8 +7,11 @@ export const outfitFields = v.object({
   outfitModels: v.fallback(v.record(v.string(), field.minor(field.text)), {}),
 });
 
+/** A key can be of any length, and normalising takes quadratic time on a pile of accents. */
+const COMPARED_LENGTH = 200;
+
 /** @param {string} name */
-const keyOf = (name) => name.trim().normalize('NFKC').toLowerCase();
+const keyOf = (name) => name.trim().slice(0, COMPARED_LENGTH).normalize('NFKC').toLowerCase();
 
 /**
  * The outfits that have a model. The first is `modelUrl`, and `outfitModels` names the others.

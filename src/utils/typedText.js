@@ -20,18 +20,18 @@ export const TEXT_RULES = {
 };
 
 /** @param {string} typed */
-const tidy = (typed) => typed.trim().normalize('NFC');
-
-/** @param {string} typed */
-export const countCharacters = (typed) => countGraphemes(tidy(typed));
+export const countCharacters = (typed) => countGraphemes(typed.trim());
 
 /** @type {(typed: string, rule: TextRule) => {value: string, error?: string}} */
 export function readTypedText(typed, { name, max, optional }) {
-  const value = tidy(typed);
+  const maxUnits = max * MAX_UNITS_PER_CHARACTER;
+  const trimmed = typed.trim();
+  // Normalising a pasted pile of accents takes quadratic time.
+  const value = trimmed.length > maxUnits ? trimmed : trimmed.normalize('NFC');
   if (!VISIBLE.test(value)) {
     return optional ? { value: '' } : { value, error: `Enter a ${name} of 1–${max} characters.` };
   }
-  if (value.length > max * MAX_UNITS_PER_CHARACTER || countGraphemes(value) > max) {
+  if (value.length > maxUnits || countGraphemes(value) > max) {
     return { value, error: `That ${name} is too long. Use at most ${max} characters.` };
   }
   return { value };

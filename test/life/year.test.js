@@ -10,8 +10,13 @@ test(
   async () => {
     const counts = {};
     const count = (name) => (counts[name] = (counts[name] ?? 0) + 1);
-    for (let seed = FIRST_SEED; seed < FIRST_SEED + YEARS; seed++) await liveYear(seed, count);
+    const faults = [];
+    for (let seed = FIRST_SEED; seed < FIRST_SEED + YEARS; seed++) {
+      await liveYear(seed, count).catch(({ message }) => faults.push(message));
+      if (seed % 250 === 0) process.stderr.write(`Seed ${seed}: ${faults.length} faults\n`);
+    }
     if (process.env.LIFE_YEARS) console.log(counts);
+    expect(faults).toEqual([]);
     // The years must really have met the trouble that they are for.
     if (YEARS < 50) return;
     expect(Object.keys(counts).sort()).toEqual([

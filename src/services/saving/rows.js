@@ -11,6 +11,9 @@ import { fanSchema } from './schema';
 
 export const HEAD_ROW = 'head';
 const PAGE_SIZE = 50;
+/** A character takes up to three bytes. */
+const MAX_PAGE_LENGTH = 500_000;
+export const EMPTY_PAGE = '[]';
 
 const headSchema = v.object({
   version: v.pipe(v.number(), v.integer(), v.minValue(1)),
@@ -20,6 +23,14 @@ const headSchema = v.object({
 
 /** The data was written by a later release, which alone knows how to read it. */
 export class NewerDataError extends Error {}
+
+/** @type {(records: unknown[]) => string[]} One page, unless its records are very long. */
+function pagesOf(records) {
+  const page = JSON.stringify(records);
+  if (page.length <= MAX_PAGE_LENGTH || records.length === 1) return [page];
+  const half = Math.ceil(records.length / 2);
+  return [...pagesOf(records.slice(0, half)), ...pagesOf(records.slice(half))];
+}
 
 /**
  * @param {FanData} fan
@@ -36,11 +47,11 @@ export function toRows(fan, stamp) {
       head.fields[name] = value;
       continue;
     }
-    head.pages[name] = Math.ceil(value.length / PAGE_SIZE);
-    for (let page = 0; page < head.pages[name]; page++) {
-      rows[`${name}.${page}`] = JSON.stringify(
-        value.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE),
-      );
+    head.pages[name] = 0;
+    for (let start = 0; start < value.length; start += PAGE_SIZE) {
+      for (const page of pagesOf(value.slice(start, start + PAGE_SIZE))) {
+        rows[`${name}.${head.pages[name]++}`] = page;
+      }
     }
   }
   return { ...rows, [HEAD_ROW]: JSON.stringify({ ...head, stamp }) };
@@ -62,5 +73,13 @@ export function fromRows(rows) {
     name,
     Array.from({ length }, (_, page) => parseRow(`${name}.${page}`)).flat(),
   ]);
-  return v.parse(fanSchema, migrate({ ...fields, ...Object.fromEntries(lists) }, version));
+  const fan = v.parse(fanSchema, migrate({ ...fields, ...Object.fromEntries(lists) }, version));
+  // A damaged head can overlook pages, which the next write would then empty.
+  for (const [row, text] of Object.entries(rows)) {
+    if (row === HEAD_ROW || text === EMPTY_PAGE) continue;
+    const [name, page] = row.split('.');
+    const wasRead = Number(page) < pages[name] && Object(fan)[name]?.length > 0;
+    if (!wasRead) throw new Error(`The head overlooks ${row}`);
+  }
+  return fan;
 }

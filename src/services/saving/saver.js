@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { createQueue } from '../../utils/queue';
 import { deviceChanged } from '../store/deviceSlice';
 import { NO_FAN, fanReducer, fanReplaced, isFanAction } from '../store/fanSlice';
-import { HEAD_ROW, fromRows, toRows } from './rows';
+import { EMPTY_PAGE, HEAD_ROW, fromRows, toRows } from './rows';
 
 /** @import {Middleware, MiddlewareAPI, UnknownAction} from '@reduxjs/toolkit' */
 /** @import {Rows} from './rows' */
@@ -43,7 +43,7 @@ export function createSaver({ storage, tabs }) {
   /** @param {FanData} fan */
   async function write(fan) {
     // Pages no longer needed are emptied in the same atomic batch, so deleted text doesn't linger.
-    const emptied = Object.fromEntries(Object.keys(stored).map((name) => [name, '[]']));
+    const emptied = Object.fromEntries(Object.keys(stored).map((name) => [name, EMPTY_PAGE]));
     const rows = { ...emptied, ...toRows(fan, nanoid()) };
     const changed = Object.entries(rows).filter(([name, text]) => text !== stored[name]);
     await storage.setMany(Object.fromEntries(changed));

@@ -1,16 +1,21 @@
 import * as v from 'valibot';
 import { ALARM_OFFSETS } from '../../utils/calendar/alarms';
 import { KINDS } from '../../utils/calendar/entry';
+import { isInRange } from '../../utils/dates';
 import { STAGES, TRAITS } from '../../utils/mascot/growth';
 import { puzzleFields } from './puzzleSchema';
 import { colour, count, date, instant } from './values';
 
 const stat = v.pipe(count, v.maxValue(100));
 
+const MAX_OFFSET_MINUTES = 15 * 60;
+
 const timing = v.object({
-  date,
+  date: v.pipe(date, v.check(isInRange)),
   time: v.optional(v.pipe(v.string(), v.regex(/^[0-2]\d:[0-5]\d$/))),
-  utcOffset: v.optional(v.number()),
+  utcOffset: v.optional(
+    v.pipe(v.number(), v.minValue(-MAX_OFFSET_MINUTES), v.maxValue(MAX_OFFSET_MINUTES)),
+  ),
 });
 
 const entry = v.object({

@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+import { createContentCache } from '../../src/services/content/cache';
+import { refreshContent } from '../../src/services/content/parts';
+import { launch } from '../../src/services/launch';
+import { fanActions } from '../../src/services/store/fanSlice';
+import { selectAlarms } from '../../src/services/store/selectors';
+import { agencyTimeText, noticeText } from '../../src/utils/calendar/entryText';
+import { planNotifications } from '../../src/utils/calendar/plan';
+import { DEADLINE, SINGLE, START, TALENTS, sampleManifest } from '../support/sampleManifest.mjs';
+import { expectToSurviveRestart, onNewDevice } from './app';
+import { RUNS, mutationsOf, withChanges } from './mutations';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('../fakes/fs'));
+
+const outfits = { modelUrl: 'a.glb', outfits: ['Stage', 'Rain'], outfitModels: { Rain: 'b.glb' } };
+const page = { speaker: 'pink', text: 'Hello', imageUrl: 'a.png' };
+const song = { id: 'song', title: 'ホシゾラ', reading: 'ほしぞら', releaseDate: '2027-01-01' };
+
+const manifest = (contentVersion, changes) =>
+  JSON.stringify(
+    sampleManifest({
+      contentVersion,
+      units: [{ id: 'day', name: 'Daylight', order: 1 }],
+      talents: [{ ...TALENTS.pink, ...outfits }, TALENTS.white],
+      stories: [{ id: 'story', title: 'Story', publishedAt: '2027-01-01', pages: [page] }],
+      songs: [song],
+      officialEntries: [{ ...DEADLINE, note: 'Soon', utcOffset: '+09:00' }, SINGLE],
+      ...changes,
+    }),
+  );
+
+async function sync(device, store, body) {
+  device.reply = { body };
+  store.dispatch(refreshContent());
+  await device.settle();
+  return store.getState().content;
+}
+
+async function alarmEveryEntry({ platform }, store) {
+  const { head } = store.getState().content;
+  for (const entry of await createContentCache(platform).readEntries(head, head.months)) {
+    store.dispatch(fanActions.alarmSwitched({ entry, offset: 60, on: true }));
+  }
+}
+
+/** A fan with alarms on the first version syncs the body. Returns the cache's parts. */
+async function expectSafeSync(body) {
+  let parts;
+  await onNewDevice(async (device) => {
+    const { store } = await launch(device.platform);
+    const talent = TALENTS.pink;
+    store.dispatch(
+      fanActions.onboarded({ talent, name: 'M', seed: 1, installSeed: 2, now: START }),
+    );
+    await sync(device, store, manifest(1));
+    await alarmEveryEntry(device, store);
+    const before = { files: new Map(device.files), alarms: store.getState().fan.alarms };
+
+    const { lastCheck, progress, damaged } = await sync(device, store, body);
+    expect({ progress, damaged }).toEqual({ progress: null, damaged: false });
+    if (lastCheck.failure) {
+      // A crash in the reader would be blamed on a full device.
+      expect(lastCheck.failure).toMatch(/^(The published|The download was|A web page)/);
+      expect({ files: device.files, alarms: store.getState().fan.alarms }).toEqual(before);
+    }
+    await alarmEveryEntry(device, store);
+    const { fan } = store.getState();
+    const texts = [
+      ...planNotifications(selectAlarms(store.getState()), 0).map((each) => each.body),
+      ...fan.watched.map(agencyTimeText),
+      ...fan.notices.map(noticeText),
+    ];
+    expect(texts.join()).not.toMatch(/NaN|undefined/);
+    await expectToSurviveRestart(device, store);
+    parts = [...device.files.values()];
+  });
+  return parts;
+}
+
+test('a mutated manifest is refused with a cause, or can be alarmed, saved and read back', () =>
+  fc.assert(
+    fc.asyncProperty(mutationsOf(manifest(2)), async (body) => void (await expectSafeSync(body))),
+    { ...RUNS, endOnFailure: true },
+  ));
+
+test.each([
+  'talents.0.name',
+  ...['id', 'title', 'note', 'talentIds'].map((key) => `officialEntries.0.${key}`),
+])('megabytes in %s don’t reach the fan’s data', (path) => {
+  const huge = JSON.stringify('星,'.repeat(800_000));
+  return expectSafeSync(withChanges(manifest(2), [[path.split('.'), huge]]));
+});
+
+test('a page of alarmed entries with the longest texts can be read back', () => {
+  const long = '星'.repeat(9990);
+  const officialEntries = Array.from({ length: 50 }, (_, index) => ({
+    ...DEADLINE,
+    ...{ id: index, title: long, note: long },
+  }));
+  return expectSafeSync(manifest(2, { officialEntries }));
+});
+
+test('a long title does not multiply in the search index', async () => {
+  const parts = await expectSafeSync(
+    manifest(2, { songs: [{ ...song, title: 'のう'.repeat(2000) }] }),
+  );
+  expect(parts.join('')).toContain('のう'.repeat(2000));
+  expect(parts.join('').length).toBeLessThan(100_000);
+});
