@@ -72,12 +72,16 @@ export function createDevice(dice, now) {
       pendingIds: call(() => [...pending.keys()]),
       schedule: write('notifications', (notification) => {
         if (notification.fireAt <= device.now) throw new Error('That time has passed');
-        if (pending.size >= IOS_PENDING_LIMIT && !pending.has(notification.id)) return;
+        // Only iOS has the limit, and only Android lists what it has dropped.
+        const isFull = pending.size - dropped.size >= IOS_PENDING_LIMIT;
+        if (isFull && !pending.has(notification.id)) return;
         pending.set(notification.id, notification);
         dropped.delete(notification.id);
       }),
-      cancel: write('notifications', (id) => pending.delete(id)),
-      cancelAll: write('notifications', () => [pending, shown].forEach((each) => each.clear())),
+      cancel: write('notifications', (id) => [pending, dropped].map((each) => each.delete(id))),
+      cancelAll: write('notifications', () =>
+        [pending, dropped, shown].map((each) => each.clear()),
+      ),
     },
     contentSource: {
       manifestUrl: 'http://localhost/manifest.json',
