@@ -23,6 +23,7 @@ export function createDevice(dice, now) {
   };
   const timers = new Map();
   let timerCount = 0;
+  let workedMs = 0;
   let onAppState;
 
   /** Calls take turns in a random order, and a killed app's calls do nothing. */
@@ -107,6 +108,8 @@ export function createDevice(dice, now) {
     install() {
       const replaced = [
         [Date, 'now', () => device.now],
+        // Sync gives way by this clock, and a seed must always live the same year.
+        [globalThis, 'performance', { now: () => (workedMs += 1) }],
         [globalThis, 'clearTimeout', (id) => timers.delete(id)],
         [
           globalThis,
