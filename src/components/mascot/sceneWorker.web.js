@@ -34,7 +34,8 @@ function play({ id, look, feeling, reaction, still, pixels }) {
     draw(look, poseAt({ feeling, still, reaction, now, since }), pixels);
     if (first) {
       appeared = { id, at: Date.now() };
-      tell({ drawn: id });
+      // The frame reaches the screen only after this task, and the flat drawing must stay until then.
+      requestAnimationFrame(() => tell({ drawn: id }));
     }
   };
   frame();

@@ -19,7 +19,8 @@ function Mascot({ share }) {
 export function HomeScreen() {
   const { navigate } = useNavigation();
   const { favoriteName, favoriteRemoved } = useFan((fan) => fan.profile);
-  const tiles = menuLayout(useFan((fan) => fan.menu)).filter((item) => item.visible);
+  const menu = useFan((fan) => fan.menu);
+  const tiles = menuLayout(menu).filter((item) => item.visible);
   return (
     <Screen>
       <View style={styles.heading}>
@@ -38,7 +39,7 @@ export function HomeScreen() {
         />
       )}
       <View style={styles.stage}>
-        <Mascot share={tiles.length > 6 ? 0.31 : 0.37} />
+        <Mascot share={tiles.length > 6 ? 0.3 : 0.37} />
       </View>
       <View style={styles.tiles}>
         {tiles.map((item) => (
@@ -47,6 +48,11 @@ export function HomeScreen() {
         <EmptyPlace />
         <EmptyPlace />
       </View>
+      {menu.length === 0 && (
+        <Text variant="caption" tone="onFill" centred>
+          Hold an icon to edit the menu.
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { CastFilter } from '../../components/CastFilter';
 import { Chip } from '../../components/Chip';
 import { ContentPending } from '../../components/ContentPending';
+import { Later } from '../../components/Later';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
@@ -105,7 +106,9 @@ export const MusicScreen = memo(function MusicScreen() {
       <View style={[layout.gutter, styles.controls]}>
         <SearchBox label="Search songs" value={field.typed} onChange={field.type} />
       </View>
-      <Shop field={field} />
+      <Later>
+        <Shop field={field} />
+      </Later>
     </Screen>
   );
 });

@@ -11,7 +11,7 @@ export const MEGABYTE = 1024 * 1024;
 export const SAMPLE_BYTES = 4096;
 
 /** @param {string} bytes */
-const littleEndian = (bytes) =>
+export const littleEndian = (bytes) =>
   [...bytes].reduceRight((value, byte) => value * 256 + byte.charCodeAt(0), 0);
 
 /** @type {AssetKind} The formats that phones and browsers all draw, each with its ending. */
