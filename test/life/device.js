@@ -68,7 +68,8 @@ export function createDevice(dice, now) {
       openSettings: null,
       onOpen: () => () => {},
       getPermission: call(() => device.permission),
-      requestPermission: call(() => device.permission),
+      // Nothing awaits the prompt, so a kill leaves it unanswered.
+      requestPermission: () => call(() => device.permission)().catch(() => new Promise(() => {})),
       isPunctual: call(() => true),
       pendingIds: call(() => [...pending.keys()]),
       schedule: write('notifications', (notification) => {
