@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCardStyle } from '../../components/Card';
 import { FEATURE_TILES } from '../../components/features';
+import { Later } from '../../components/Later';
 import { MenuIcon } from '../../components/MenuIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -33,7 +34,11 @@ export const Tile = memo(
       >
         <MenuIcon {...{ featureKey, iconStyleId }} />
         <Text variant="strong">{name}</Text>
-        {Badge && <Badge />}
+        {Badge && (
+          <Later>
+            <Badge />
+          </Later>
+        )}
       </Touchable>
     );
   },

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { Later } from '../../components/Later';
 import { Text } from '../../components/Text';
 import { borderOf, radius, space } from '../../components/tokens';
 import { useNewStoryIds } from '../../hooks/useNewStoryIds';
@@ -39,17 +38,10 @@ function FortuneBadge() {
   return revealed ? null : <Badge label="Today" />;
 }
 
-function NewStories() {
+function StoriesBadge() {
   const { size } = useNewStoryIds();
   return size > 0 ? <Badge label={`${size} new today`} /> : null;
 }
-
-/** It reads a part of the catalogue, which launch must not wait for. */
-const StoriesBadge = () => (
-  <Later>
-    <NewStories />
-  </Later>
-);
 
 /** @type {Partial<Record<import('../../utils/menu').Feature, React.ComponentType>>} */
 export const BADGES = { calendar: CalendarBadge, fortune: FortuneBadge, stories: StoriesBadge };
