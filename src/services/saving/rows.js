@@ -24,12 +24,27 @@ const headSchema = v.object({
 /** The data was written by a later release, which alone knows how to read it. */
 export class NewerDataError extends Error {}
 
+/** @type {WeakMap<readonly unknown[], string[]>} A list that has not changed is the same object. */
+const knownPages = new WeakMap();
+
 /** @type {(records: unknown[]) => string[]} One page, unless its records are very long. */
 function pagesOf(records) {
   const page = JSON.stringify(records);
   if (page.length <= MAX_PAGE_LENGTH || records.length === 1) return [page];
   const half = Math.ceil(records.length / 2);
   return [...pagesOf(records.slice(0, half)), ...pagesOf(records.slice(half))];
+}
+
+/** @param {unknown[]} list */
+function pagesOfList(list) {
+  const known = knownPages.get(list);
+  if (known) return known;
+  const pages = [];
+  for (let start = 0; start < list.length; start += PAGE_SIZE) {
+    pages.push(...pagesOf(list.slice(start, start + PAGE_SIZE)));
+  }
+  knownPages.set(list, pages);
+  return pages;
 }
 
 /**
@@ -47,12 +62,9 @@ export function toRows(fan, stamp) {
       head.fields[name] = value;
       continue;
     }
-    head.pages[name] = 0;
-    for (let start = 0; start < value.length; start += PAGE_SIZE) {
-      for (const page of pagesOf(value.slice(start, start + PAGE_SIZE))) {
-        rows[`${name}.${head.pages[name]++}`] = page;
-      }
-    }
+    const pages = pagesOfList(value);
+    head.pages[name] = pages.length;
+    pages.forEach((page, index) => (rows[`${name}.${index}`] = page));
   }
   return { ...rows, [HEAD_ROW]: JSON.stringify({ ...head, stamp }) };
 }
@@ -64,14 +76,15 @@ export function toRows(fan, stamp) {
  */
 export function fromRows(rows) {
   if (Object.keys(rows).length === 0) return NO_FAN;
-  /** @param {string} name */
-  const parseRow = (name) => JSON.parse(rows[name] ?? '');
-  const head = parseRow(HEAD_ROW);
+  const head = JSON.parse(rows[HEAD_ROW] ?? '');
   if (head?.version > FORMAT_VERSION) throw new NewerDataError();
   const { version, pages, fields } = v.parse(headSchema, head);
-  const lists = Object.entries(pages).map(([name, length]) => [
+  /** @param {string} name */
+  const pagesIn = (name) =>
+    Array.from({ length: pages[name] }, (_, page) => rows[`${name}.${page}`] ?? '');
+  const lists = Object.keys(pages).map((name) => [
     name,
-    Array.from({ length }, (_, page) => parseRow(`${name}.${page}`)).flat(),
+    pagesIn(name).flatMap((page) => JSON.parse(page)),
   ]);
   const fan = v.parse(fanSchema, migrate({ ...fields, ...Object.fromEntries(lists) }, version));
   // A damaged head can overlook pages, which the next write would then empty.
@@ -80,6 +93,11 @@ export function fromRows(rows) {
     const [name, page] = row.split('.');
     const wasRead = Number(page) < pages[name] && Object(fan)[name]?.length > 0;
     if (!wasRead) throw new Error(`The head overlooks ${row}`);
+  }
+  for (const [name, list] of Object.entries(fan)) {
+    if (version < FORMAT_VERSION || !(name in pages) || !Array.isArray(list)) continue;
+    // Immer stops at a frozen list, which saves walking its records at launch.
+    knownPages.set(Object.freeze(list), pagesIn(name));
   }
   return fan;
 }

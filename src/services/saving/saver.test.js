@@ -130,3 +130,19 @@ test('saving an entry keeps an alarm that another tab set on it meanwhile', asyn
   await first.dispatch(saveNow());
   expect((await savedFan()).alarms.map((alarm) => alarm.offsetMinutes)).toEqual([15, 60]);
 });
+
+test('a list that has not changed is not serialised again, from launch on', async () => {
+  const [first] = await openTabsOfOneFan();
+  const { entry } = first.dispatch(entrySaved('old', 'A note')).payload;
+  await first.dispatch(saveNow());
+  const stringify = jest.spyOn(JSON, 'stringify');
+  const store = await openTab();
+  store.dispatch(fanActions.songStarred({ songId: 'song', starred: true, now: START }));
+  await store.dispatch(saveNow());
+  store.dispatch(fanActions.mascotPatted(START));
+  await store.dispatch(saveNow());
+  const pages = stringify.mock.calls.map(([value]) => value).filter(Array.isArray);
+  stringify.mockRestore();
+  expect(pages).toEqual([[{ songId: 'song', addedAt: START }]]);
+  expect(await savedFan()).toMatchObject({ entries: [entry], mascot: { xp: 1 } });
+});
