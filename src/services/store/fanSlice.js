@@ -1,6 +1,7 @@
 // The fan's own data. Every action here is saved, and may be replayed over another tab's changes,
-// so each carries its own time and random values.
-import { createAction, createSlice } from '@reduxjs/toolkit';
+// so each carries its own time and random values. Long lists are searched through `current`, since
+// reading a draft makes a proxy for every record.
+import { createAction, createSlice, current } from '@reduxjs/toolkit';
 import { alarmsFor, offsetsOf } from '../../utils/calendar/alarms';
 import { followEntry, hasMoved } from '../../utils/calendar/changes';
 import { countOpen, createMascot, feed, pat, tick } from '../../utils/mascot/care';
@@ -60,12 +61,13 @@ const favouriteFields = ({ id, name, colorHex }) => ({
 
 /** @type {(fan: Fan, entryId: string) => void} */
 function dropAlarms(fan, entryId) {
-  fan.alarms = fan.alarms.filter((alarm) => alarm.entryId !== entryId);
+  fan.alarms = current(fan).alarms.filter((alarm) => alarm.entryId !== entryId);
 }
 
 /** @type {(fan: Fan, entry: Entry, offset: AlarmOffset) => void} */
 function addAlarm(fan, entry, offsetMinutes) {
-  const isListed = [...fan.entries, ...fan.watched].some(({ id }) => id === entry.id);
+  const { entries, watched } = current(fan);
+  const isListed = [...entries, ...watched].some(({ id }) => id === entry.id);
   if (!isListed && entry.source === 'user') return;
   if (!isListed) {
     fan.watched.push(entry);
@@ -126,12 +128,13 @@ const slice = createSlice({
 
     entrySaved(fan, /** @type {PayloadAction<SavedEntry>} */ { payload }) {
       const { entry, known, now } = payload;
-      const setElsewhere = offsetsOf(fan.alarms, entry.id).filter((each) => !known.includes(each));
+      const { entries, alarms } = current(fan);
+      const setElsewhere = offsetsOf(alarms, entry.id).filter((each) => !known.includes(each));
       const offsets = [...new Set([...payload.offsets, ...setElsewhere])];
-      const index = fan.entries.findIndex(({ id }) => id === entry.id);
-      const stayed = index >= 0 && !hasMoved(fan.entries[index], entry);
-      const untouched = stayed ? fan.alarms.filter((alarm) => alarm.entryId === entry.id) : [];
-      fan.entries[index >= 0 ? index : fan.entries.length] = entry;
+      const index = entries.findIndex(({ id }) => id === entry.id);
+      const stayed = index >= 0 && !hasMoved(entries[index], entry);
+      const untouched = stayed ? alarms.filter((alarm) => alarm.entryId === entry.id) : [];
+      fan.entries[index >= 0 ? index : entries.length] = entry;
       dropAlarms(fan, entry.id);
       for (const alarm of alarmsFor(entry, offsets, now)) {
         fan.alarms.push(
@@ -140,24 +143,25 @@ const slice = createSlice({
       }
     },
     entryDeleted(fan, /** @type {PayloadAction<string>} */ { payload: entryId }) {
-      fan.entries = fan.entries.filter(({ id }) => id !== entryId);
+      fan.entries = current(fan).entries.filter(({ id }) => id !== entryId);
       dropAlarms(fan, entryId);
     },
     alarmSwitched(fan, /** @type {PayloadAction<AlarmSwitch>} */ { payload }) {
       const { entry, offset, on } = payload;
-      fan.alarms = fan.alarms.filter(
+      fan.alarms = current(fan).alarms.filter(
         (alarm) => alarm.entryId !== entry.id || alarm.offsetMinutes !== offset,
       );
       if (on) addAlarm(fan, entry, offset);
       else if (offsetsOf(fan.alarms, entry.id).length === 0) {
-        fan.watched = fan.watched.filter(({ id }) => id !== entry.id);
+        fan.watched = current(fan).watched.filter(({ id }) => id !== entry.id);
       }
     },
     alarmsSeen(fan, /** @type {PayloadAction<SeenAlarms>} */ { payload }) {
       const { entryId, offsets } = payload;
-      for (const alarm of fan.alarms) {
-        if (alarm.entryId === entryId && offsets.includes(alarm.offsetMinutes)) alarm.seen = true;
-      }
+      current(fan).alarms.forEach((alarm, index) => {
+        if (alarm.entryId !== entryId || !offsets.includes(alarm.offsetMinutes)) return;
+        fan.alarms[index].seen = true;
+      });
     },
     noticeDismissed(fan, /** @type {PayloadAction<string>} */ { payload: noticeId }) {
       fan.notices = fan.notices.filter(({ id }) => id !== noticeId);
@@ -170,9 +174,15 @@ const slice = createSlice({
       if (sameFavourite) {
         Object.assign(fan.profile, talent ? favouriteFields(talent) : { favoriteRemoved: true });
       }
-      for (const [id, latest] of entries) Object.assign(fan, followEntry(fan, id, latest, now));
+      const { watched, alarms, notices } = current(fan);
+      const followed = entries.reduce((list, [id, latest]) => followEntry(list, id, latest, now), {
+        watched,
+        alarms,
+        notices,
+      });
+      Object.assign(fan, followed);
       const checked = new Set(entries.map(([id]) => id));
-      const complete = sameFavourite && fan.watched.every(({ id }) => checked.has(id));
+      const complete = sameFavourite && followed.watched.every(({ id }) => checked.has(id));
       fan.checkedContent = complete ? revision : null;
     },
   },

@@ -42,9 +42,10 @@ export const selectAlarms = createSelector(
 
 export const selectDueAlarms = createSelector([selectAlarms, selectNow], dueAlarms);
 
-/** @param {State} state */
-export const selectUpcomingAlarmCount = (state) =>
-  upcomingAlarms(selectAlarms(state), selectNow(state)).length;
+export const selectUpcomingAlarmCount = createSelector(
+  [selectAlarms, selectNow],
+  (alarms, now) => upcomingAlarms(alarms, now).length,
+);
 
 /** @param {State} state */
 export const selectCanRing = ({ fan, device }) =>
