@@ -169,3 +169,8 @@ test('a talent’s first outfit is modelUrl, and one with no model is not offere
   ]);
   expect(outfitsOf({ modelUrl: '', outfits: ['Stage'] })).toEqual([]);
 });
+
+test('a song names each of its talents once', () => {
+  const { songs } = read({ songs: [{ id: 's', title: 'Song', talentIds: ['a', 'b', ' a'] }] });
+  expect(songs[0].talentIds).toEqual(['a', 'b']);
+});

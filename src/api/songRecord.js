@@ -13,16 +13,12 @@ export const publishedSong = v.object({
   streamLinkUrl: field.minor(field.text),
 });
 
-/** Search text can grow with the square of a title's length. */
-const SEARCHED_LENGTH = 200;
-
 export const songSchema = v.pipe(
   publishedSong,
   v.transform((song) => ({
     ...song,
-    searchText: titleText(
-      song.title.slice(0, SEARCHED_LENGTH),
-      song.reading?.slice(0, SEARCHED_LENGTH),
-    ),
+    // Each id adds a name to the text that is searched.
+    talentIds: [...new Set(song.talentIds)],
+    searchText: titleText(song.title, song.reading),
   })),
 );

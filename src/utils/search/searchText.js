@@ -10,8 +10,15 @@ export const TITLE_EDGE = '\n';
 /** Stands before each name that follows the title. */
 export const NAME_START = '\t';
 
-/** @param {string} text */
-function formsOf(text) {
+/** The ways to say a text can grow with the square of its length. */
+const SEARCHED_LENGTH = 200;
+
+/** A name's text is repeated for each of its songs. */
+const MAX_NAME_TEXT_LENGTH = 1000;
+
+/** @param {string} fullText */
+function formsOf(fullText) {
+  const text = fullText.slice(0, SEARCHED_LENGTH);
   const words = foldedWords(text);
   const { whole, parts } = soundsOf(words);
   // M@STER is read as "master".
@@ -39,5 +46,5 @@ export function titleText(title, reading) {
 /** @type {(name: string) => string} */
 export const nameText = memoize((name) => {
   const { whole, parts } = formsOf(name);
-  return NAME_START + join([...whole, ...parts], ' ');
+  return NAME_START + join([...whole, ...parts], ' ').slice(0, MAX_NAME_TEXT_LENGTH);
 });
