@@ -1,5 +1,5 @@
-/** Browsers offer this only over HTTPS and on loopback. Elsewhere a file lasts as long as the tab. */
-const openFolder = async () => globalThis.caches?.open('assets');
+/** Without HTTPS or loopback, or when the browser refuses, a file lasts as long as the tab. */
+const openFolder = async () => globalThis.caches?.open('assets').catch(() => undefined);
 
 /** @param {string} name */
 const keyOf = (name) => `/cached/${name}`;
