@@ -13,12 +13,42 @@ const HEAVY_ROOTS = [
   { name: '@reactvision/react-viro', message: "Import its 'dist/components/…' file." },
 ];
 
+/** Of the globals that Node and browsers share, those that the app may count on in a phone. */
+const ON_PHONES = [
+  'AbortController',
+  'AbortSignal',
+  'atob',
+  'Blob',
+  'btoa',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'fetch',
+  'FormData',
+  'Headers',
+  'performance',
+  'queueMicrotask',
+  'Request',
+  'Response',
+  'setInterval',
+  'setTimeout',
+  'TextEncoder',
+  'WebSocket',
+];
+
 /** Node and browsers have these, so tests would pass. Phones lack them, or have only a part. */
 const NOT_ON_PHONES = {
-  globals: ['crypto', 'navigator', 'structuredClone', 'TextDecoder', 'URL', 'URLSearchParams'],
+  globals: [
+    'Atomics',
+    'FinalizationRegistry',
+    'Iterator',
+    'SharedArrayBuffer',
+    ...Object.keys(globals['shared-node-browser']).filter((name) => !ON_PHONES.includes(name)),
+  ],
   statics: {
     AbortSignal: ['abort', 'any', 'timeout'],
     Array: ['fromAsync'],
+    Error: ['isError'],
     Intl: [
       'DisplayNames',
       'ListFormat',
@@ -26,10 +56,14 @@ const NOT_ON_PHONES = {
       'PluralRules',
       'RelativeTimeFormat',
       'Segmenter',
+      'supportedValuesOf',
     ],
     Map: ['groupBy'],
+    Math: ['sumPrecise'],
     Object: ['groupBy'],
+    Promise: ['withResolvers'],
     signal: ['reason'],
+    Symbol: ['species'],
   },
   methods: ['isWellFormed', 'throwIfAborted', 'toSorted', 'toWellFormed'],
 };
