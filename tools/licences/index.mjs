@@ -4,7 +4,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import groupBy from 'lodash/groupBy.js';
 import { format, resolveConfig } from 'prettier';
-import { noticeOf } from './notice.mjs';
+import { nativeNotices, noticeOf } from './notice.mjs';
 import { ROOT, shippedPackageFolders } from './shipped.mjs';
 
 const LIST = 'src/screens/settings/licences.json';
@@ -12,7 +12,7 @@ const filepath = path.join(ROOT, LIST);
 
 const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
 
-const notices = (await shippedPackageFolders()).map(noticeOf);
+const notices = [...(await shippedPackageFolders()).map(noticeOf), ...nativeNotices()];
 const licences = Object.values(groupBy(notices, ({ licence, text }) => `${licence} ${text}`)).map(
   (alike) => ({
     packages: [...new Set(alike.map(({ name }) => name))],

@@ -1,8 +1,20 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { NATIVE } from './native.mjs';
 import { ROOT } from './shipped.mjs';
 
 const REACT_NATIVE = 'node_modules/react-native';
+
+/**
+ * A package that carries each licence, and the part of its file that names no holder.
+ *
+ * @type {Record<string, [folder: string, terms: RegExp]>}
+ */
+const TERMS = {
+  MIT: [REACT_NATIVE, /Permission is hereby granted.*/s],
+  'Apache-2.0': ['node_modules/react-native-notify-kit', /Apache License.*?END OF TERMS.*?\n/s],
+  'BSD-3-Clause': ['node_modules/hyphenate-style-name', /Redistribution and use.*/s],
+};
 
 /** @param {string} folder */
 const licenceFilesIn = (folder) =>
@@ -25,20 +37,27 @@ const unwrap = (text) =>
     .replace(/\n{3,}/g, '\n\n')
     .trim();
 
+/** @param {string} licence */
+function termsOf(licence) {
+  const [folder, part] = TERMS[licence];
+  const terms = licenceFilesIn(folder).match(part)?.[0];
+  if (!terms) throw new Error(`${folder} no longer carries the ${licence} terms.`);
+  return terms;
+}
+
 /**
  * For the few packages that are published without their licence file.
  *
  * @param {{ name: string, license: string, author?: string }} about
  */
 function missingText({ name, license, author }) {
-  const metaText = licenceFilesIn(REACT_NATIVE);
   // Their source files carry Meta's copyright line and name the MIT licence.
-  if (name.startsWith('@react-native/') || name === 'metro-runtime') return metaText;
+  if (name.startsWith('@react-native/') || name === 'metro-runtime')
+    return licenceFilesIn(REACT_NATIVE);
   if (license !== 'MIT' || typeof author !== 'string') {
     throw new Error(`${name} has no licence file.`);
   }
-  const terms = metaText.slice(metaText.indexOf('Permission is hereby granted'));
-  return `MIT License\n\nBy ${author.replace(/ [<(].*/, '')}\n\n${terms}`;
+  return `MIT License\n\nBy ${author.replace(/ [<(].*/, '')}\n\n${termsOf('MIT')}`;
 }
 
 /** @param {string} folder */
@@ -51,3 +70,12 @@ export function noticeOf(folder) {
     text: unwrap(licenceFilesIn(folder) || missingText(about)),
   };
 }
+
+export const nativeNotices = () =>
+  Object.entries(NATIVE).flatMap(([licence, notices]) =>
+    Object.entries(notices).map(([name, notice]) => ({
+      name,
+      licence,
+      text: licence in TERMS ? `${notice}\n\n${unwrap(termsOf(licence))}` : notice,
+    })),
+  );

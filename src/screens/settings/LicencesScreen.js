@@ -11,7 +11,7 @@ import { LinkRow } from './LinkRow';
 
 const PACKAGES = licences
   .flatMap(({ packages, ...terms }) => packages.map((name) => ({ name, ...terms })))
-  .sort((first, second) => (first.name < second.name ? -1 : 1));
+  .sort((first, second) => (first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1));
 
 export function LicencesScreen() {
   const { bottom } = useSafeAreaInsets();
