@@ -142,7 +142,10 @@ const NATIVE_MODULES = {
         for (const [key, value] of Object.entries(material)) {
           insist(MATERIAL_RULES[key]?.(value), `Bad material property ${key}: ${value}`);
         }
-        viro.materials.set(name, material);
+        // Android makes it on another thread.
+        const make = () => viro.materials.set(name, material);
+        if (require('react-native').Platform.OS === 'android') Promise.resolve().then(make);
+        else make();
       }
     },
   },

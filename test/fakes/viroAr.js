@@ -80,6 +80,7 @@ const SHARED = {
   },
   VRTARSceneNavigatorModule: {
     cleanup() {},
+    checkPermissions: async () => ({}),
     async takeScreenshot(_tag, name, saveToCameraRoll) {
       if (!/^[\w-]+$/.test(name)) throw new Error('A name has no folder or extension');
       if (saveToCameraRoll !== false) throw new Error('This would ask for the photo library');

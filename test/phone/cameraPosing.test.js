@@ -127,3 +127,15 @@ test('Home’s mascot comes into AR without its flat shadow, and goes home again
   await wait(1000);
   expect(views('VRTGeometry')).toHaveLength(shapesAtHome);
 });
+
+// The fake refuses a view whose material isn't there yet, and Android's are made a moment late.
+test('Home’s 3D view and then the camera’s draw the mascot in materials that exist', async () => {
+  await onboard();
+  await wait(1000);
+  expect(views('VRT3DSceneNavigator')).toHaveLength(1);
+  expect(views('VRTGeometry').length).toBeGreaterThan(1);
+
+  await openCamera();
+  await findFloor();
+  expect(figureNode().findAllByType('VRTGeometry').length).toBeGreaterThan(0);
+});

@@ -2,6 +2,7 @@ import { ViroNode } from '@reactvision/react-viro/dist/components/ViroNode';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { fitModel } from '../../utils/camera/placement';
 import { GROUND } from '../../utils/mascot/shape/staging';
+import { useRegistered } from '../mascot/useRegistered';
 import { ViroMascot, meshOf } from '../mascot/ViroMascot';
 import { boundsOf, moved } from './vectors';
 
@@ -21,12 +22,14 @@ function fitOf(look) {
  *
  * @param {{look: Look, still: boolean, onShown: () => void}} props
  */
-export function ArMascot({ look, still, onShown }) {
-  const fit = useMemo(() => fitOf(look), [look]);
+export function ArMascot({ look: wanted, still, onShown }) {
+  const look = useRegistered({ look: wanted })?.look;
+  const fit = useMemo(() => look && fitOf(look), [look]);
   const report = useEffectEvent(onShown);
-  useEffect(() => void report(), [look]);
+  useEffect(() => void (look && report()), [look]);
 
   return (
+    look &&
     fit && (
       <ViroNode position={fit.offset} scale={[fit.scale, fit.scale, fit.scale]}>
         <ViroMascot look={look} feeling="happy" reaction={null} still={still} posing />

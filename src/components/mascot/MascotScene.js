@@ -9,6 +9,7 @@ import { ViroScene } from '@reactvision/react-viro/dist/components/ViroScene';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { LIGHT } from '../../utils/mascot/shape/staging';
+import { useRegistered, wallOf } from './useRegistered';
 import { ViroMascot } from './ViroMascot';
 import { registerMaterials } from './viroMaterials';
 
@@ -22,20 +23,10 @@ ViroAnimations.registerAnimations({
   [FIRST_FRAMES]: { duration: 100, properties: { opacity: 1 } },
 });
 
-/** @param {{ sceneNavigator: { viroAppProps: SceneProps } }} props */
+/** @param {{ sceneNavigator: { viroAppProps: SceneProps & { backdrop: string } } }} props */
 function Stage({ sceneNavigator }) {
-  const {
-    backdrop = NIGHT_SKY,
-    look,
-    feeling,
-    reaction,
-    still,
-    onDrawn,
-  } = sceneNavigator.viroAppProps;
-  const wall = useMemo(
-    () => registerMaterials([{ colour: backdrop, lit: false, opacity: 1 }]),
-    [backdrop],
-  );
+  const { backdrop, look, feeling, reaction, still, onDrawn } = sceneNavigator.viroAppProps;
+  const wall = useMemo(() => registerMaterials(wallOf(backdrop)), [backdrop]);
   const firstFrames = useMemo(
     () => ({ name: FIRST_FRAMES, run: true, onFinish: onDrawn }),
     [onDrawn],
@@ -67,12 +58,14 @@ const INITIAL_SCENE = { scene: Stage };
  * @param {SceneProps} props
  */
 export function MascotScene(props) {
-  const { size } = props;
+  const { size, look, backdrop = NIGHT_SKY } = props;
+  const paint = useRegistered({ look, backdrop });
+  if (!paint) return null;
   return (
     <View style={{ width: size, height: size, borderRadius: size / 2, overflow: 'hidden' }}>
       <Viro3DSceneNavigator
         initialScene={INITIAL_SCENE}
-        viroAppProps={props}
+        viroAppProps={{ ...props, ...paint }}
         hdrEnabled={false}
         pbrEnabled={false}
         bloomEnabled={false}
