@@ -13,9 +13,6 @@ const ANDROID_SUPPORT = {
   NO_CAMERA: 'no-camera',
 };
 
-/** Android says that it will prompt no more only in reply to a request. */
-let androidStoppedPrompting = false;
-
 const camera = () => (Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA);
 
 /**
@@ -39,9 +36,8 @@ async function findSupport() {
 function toPermission(status) {
   if (status === 'unavailable') return 'no-camera';
   if (status === 'blocked') return 'denied';
-  if (status === 'denied') return androidStoppedPrompting ? 'denied' : 'undecided';
-  androidStoppedPrompting = false;
-  return 'granted';
+  // Only asking tells whether Android will prompt. It also says "blocked" of a dismissed prompt.
+  return status === 'denied' ? 'undecided' : 'granted';
 }
 
 /** @type {CameraAccess} */
@@ -62,7 +58,6 @@ export const cameraAccess = {
     // Viro would offer the install itself, but it reports no refusal and offers it again.
     if (support === 'needs-install' && !(await NativeModules.ArCore.install())) return 'no-ar';
     const status = await request(camera());
-    androidStoppedPrompting = Platform.OS === 'android' && status === 'blocked';
     return status === 'denied' ? 'denied' : toPermission(status);
   },
 
