@@ -1,4 +1,5 @@
 import {
+  TRACKING,
   ar,
   cameraIsOn,
   cameraPermission,
@@ -8,9 +9,19 @@ import {
   onAndroid,
   openCamera,
   startPosing,
+  track,
   views,
 } from './arPhone';
-import { button, leaveAndReturn, onboard, permission, press, relaunch, screen } from './phone';
+import {
+  button,
+  leaveAndReturn,
+  onboard,
+  permission,
+  press,
+  relaunch,
+  screen,
+  wait,
+} from './phone';
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { removeViro } from '../fakes/viro';
@@ -42,6 +53,47 @@ test('the fan is asked on opening the camera, and a refusal is not met with anot
 
   expect(cameraPermission.promptCount()).toBe(1);
   expect(button('Open Settings')).toBeOnTheScreen();
+});
+
+onAndroid('a blocked camera that is set to “Ask every time” prompts at the next open', async () => {
+  cameraPermission.setStatus('blocked');
+  await onboard();
+  await openCamera();
+  await press('Open Settings');
+  cameraPermission.setStatus('undecided');
+  await leaveAndReturn();
+
+  await press('Back');
+  await openCamera();
+  expect([cameraPermission.promptCount(), cameraIsOn()]).toEqual([1, true]);
+});
+
+test('a camera that another app holds is given up after 15 seconds, and can be tried again', async () => {
+  await onboard();
+  await openCamera();
+  await track(TRACKING.unavailable);
+  await wait(13_000);
+  expect(screen.getByText('Starting the camera…')).toBeOnTheScreen();
+
+  await wait(2000);
+  expect(screen.getByText(/^Another app may be using it/)).toBeOnTheScreen();
+  expect(cameraIsOn()).toBe(false);
+
+  await press('Try again');
+  await findFloor();
+  expect(button('Take photo')).toBeEnabled();
+});
+
+test('a slow search for a surface is no fault, but tracking that stays lost is', async () => {
+  await onboard();
+  await openCamera();
+  await track(TRACKING.limited);
+  await wait(60_000);
+  expect(screen.getByText(/^Move your phone slowly/)).toBeOnTheScreen();
+
+  await track(TRACKING.unavailable);
+  await wait(15_000);
+  expect(screen.getByText('The camera can’t see')).toBeOnTheScreen();
 });
 
 test('Viro’s cloud services are off', async () => {

@@ -14,6 +14,7 @@ import { findSpot } from './arSpot';
 /** @import {CameraSceneProps} from './types' */
 
 const SURFACES = ['planesHorizontal'];
+const PATIENCE_MS = 15_000;
 
 /**
  * @typedef {object} Navigator
@@ -24,7 +25,7 @@ const SURFACES = ['planesHorizontal'];
 
 /** @param {{sceneNavigator: Navigator}} props */
 function World({ sceneNavigator }) {
-  const { ref, figure, onTracking, ...showing } = sceneNavigator.viroAppProps;
+  const { ref, figure, onTracking, onFault, ...showing } = sceneNavigator.viroAppProps;
   const scene = useRef(/** @type {any} */ (null));
   const [isTracking, setTracking] = useState(false);
   const [spot, setSpot] = useState(/** @type {Spot | null} */ (null));
@@ -32,6 +33,14 @@ function World({ sceneNavigator }) {
   const tracking = isTracking ? (spot ? 'ready' : 'searching') : 'starting';
   const report = useEffectEvent(onTracking);
   useEffect(() => void report(tracking), [tracking]);
+
+  // Viro has no event for a camera that another app holds. As in the dark, it just doesn't track.
+  const giveUp = useEffectEvent(() => onFault('no-tracking'));
+  useEffect(() => {
+    if (isTracking) return undefined;
+    const timer = setTimeout(giveUp, PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [isTracking]);
 
   useImperativeHandle(ref, () => ({
     async placeAt({ x, y }) {

@@ -23,6 +23,11 @@ const FAULTS = {
     title: 'The camera won’t start',
     message: 'Another app may be using it. Close that app, then try again.',
   },
+  'no-tracking': {
+    title: 'The camera can’t see',
+    message:
+      'Another app may be using it, or it may be too dark. Close that app or find more light, then try again and move your phone slowly.',
+  },
   'no-ar': {
     title: 'AR isn’t available here',
     message:
