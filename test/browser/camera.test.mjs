@@ -233,3 +233,24 @@ test('the camera runs only while its viewfinder is in front, even if it opens la
   await page.evaluate(() => window.finishOpening());
   await eventually(() => page.evaluate(() => window.tracks.map((it) => it.readyState)), ['ended']);
 });
+
+test('at 320 points with 200% text the hint stays above the figure', async (t) => {
+  const { page, context } = await cameraFan(t, { viewport: { width: 320, height: 568 } });
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await openCamera(page);
+  await press(page, 'Talent');
+  await ready(page);
+  const viewfinder = page.getByTestId('viewfinder');
+  const hint = await viewfinder.getByText(/^Tap/).boundingBox();
+  const frame = await viewfinder.boundingBox();
+  const hintEnds = (hint.y + hint.height - frame.y) / frame.height;
+
+  await takePhoto(page);
+  const { colours } = await readPicture(page, (await download(page)).file);
+  const headBegins = colours.findIndex(isFigure) / colours.length;
+  assert.ok(
+    hintEnds < headBegins,
+    `The hint ends at ${hintEnds}, the head begins at ${headBegins}`,
+  );
+});

@@ -11,7 +11,7 @@ export function Guidance({ text, urgent }) {
     <View role={urgent ? 'alert' : 'status'} style={styles.place}>
       {text && (
         <View style={styles.pill}>
-          <Text variant="label" centred style={styles.text}>
+          <Text variant="label" centred maxFontSizeMultiplier={2} style={styles.text}>
             {text}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SceneBoundary } from '../../components/mascot/SceneBoundary';
-import { layout, radius, space } from '../../components/tokens';
+import { layout, radius, space, textScale } from '../../components/tokens';
 import { STARTING_PLACEMENT } from '../../utils/camera/placement';
 import { LENS } from './colours';
 import { FigureNotice } from './FigureNotice';
@@ -13,6 +13,8 @@ const TRACKING = {
   starting: 'Starting the camera…',
   searching: 'Move your phone slowly, and point it at a floor or a table.',
 };
+/** The least height at which the whole hint clears the figure's head, in text of the usual size. */
+const ROOM_FOR_HINT = 280;
 
 /**
  * @param {object} props
@@ -30,6 +32,8 @@ export function Viewfinder({ access: { Scene, onFault }, scene, posing, setup })
   function guidance() {
     if (scene.tracking !== 'ready') return TRACKING[scene.tracking];
     if (!scene.isShown || placement !== STARTING_PLACEMENT || setup.adjusting) return null;
+    // Larger text takes both taller lines and more of them.
+    if (size.height < ROOM_FOR_HINT * textScale() ** 2) return 'Tap, drag, pinch';
     return `Tap to place ${name}. Drag, pinch and twist to pose.`;
   }
 
