@@ -20,9 +20,13 @@ export const LINKING = {
   getStateFromPath(address) {
     const path = address.replace(/^\/|\/?([?#].*)?$/g, '');
     const { name, list = name } = ROUTES.find((route) => route.path === path) ?? ROUTES[0];
+    const index = ROUTES.findIndex((route) => route.name === list);
+    // Back follows the address upwards, as from settings/licences to settings.
+    const above = ROUTES.filter((route) => ROUTES[index].path.startsWith(`${route.path}/`));
     return {
-      index: ROUTES.findIndex((route) => route.name === list),
+      index,
       routes: ROUTES.map((route) => ({ name: route.name, key: route.name })),
+      history: [...above, ROUTES[index]].map((route) => ({ type: 'route', key: route.name })),
     };
   },
 };
