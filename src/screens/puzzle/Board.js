@@ -1,6 +1,6 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { COLUMN_WIDTH, layout, radius, space } from '../../components/tokens';
+import { COLUMN_WIDTH, TARGET, layout, radius, space } from '../../components/tokens';
 import { useTheme } from '../../hooks/useTheme';
 import { WHITE } from '../../utils/colour';
 import { ALL_CELLS, columnOf, rowOf } from '../../utils/puzzle/board';
@@ -13,10 +13,11 @@ const CHEQUER = ALL_CELLS.filter((cell) => (rowOf(cell) + columnOf(cell)) % 2 ==
   .map((cell) => `M${columnOf(cell)} ${rowOf(cell)}h1v1h-1Z`)
   .join('');
 
-/** The largest whole side that lets a row of cells fit across the column. */
+/** The largest whole side that fits a row across. Margin and rim give way to a thumb's size. */
 export function useCellSize() {
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  return Math.floor((width - 2 * space.xs) / SIZE);
+  const withMargin = Math.floor((width - 2 * space.xs) / SIZE);
+  return Math.min(Math.max(withMargin, TARGET), Math.floor(width / SIZE));
 }
 
 /** @param {{size: number, children: React.ReactNode}} props `size` is the side of a cell. */
