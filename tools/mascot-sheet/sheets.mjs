@@ -1,3 +1,5 @@
+import times from 'lodash/times.js';
+
 /** @import { Feeling, Trait } from '../../src/utils/mascot/growth' */
 /** @import { ReactionKind } from '../../src/utils/mascot/shape/types' */
 
@@ -20,7 +22,7 @@ const FEELINGS = ['happy', 'calm', 'hungry', 'glum'];
 /** @type {ReactionKind[]} */
 const REACTIONS = ['pat', 'feed', 'decline', 'grow'];
 const GROUNDS = ['#ffffff', '#0d0b14', '#ff4f9a', '#1e6bff'];
-const SEEDS = Array.from({ length: 24 }, (_, index) => (index + 1) * 271828182845904);
+const SEEDS = times(24, (index) => (index + 1) * 271828182845904);
 
 /** @type {(index: number, growths: number) => Trait[]} */
 const mixedTraits = (index, growths) =>

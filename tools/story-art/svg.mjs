@@ -1,4 +1,5 @@
 // The few SVG elements that every picture is made of. Each function returns markup.
+import times from 'lodash/times.js';
 
 export const WIDTH = 960;
 export const HEIGHT = 720;
@@ -90,14 +91,14 @@ export const clip = (outline, ...parts) =>
  * @param {number} count
  * @param {(index: number, random: (from: number, to: number) => number) => string} draw
  */
-export function times(count, draw, seed = count) {
+export function repeat(count, draw, seed = count) {
   let state = seed * 7919 + 104729;
   /** @type {(from: number, to: number) => number} */
   const random = (from, to) => {
     state = (state * 48271) % 2147483647;
     return from + ((to - from) * state) / 2147483647;
   };
-  return Array.from({ length: count }, (_, index) => draw(index, random)).join('');
+  return times(count, (index) => draw(index, random)).join('');
 }
 
 /** @param {string} scene */

@@ -1,7 +1,8 @@
+import times from 'lodash/times.js';
 import { HATS } from './hats.mjs';
 import { CREAM, GOLD, INK, LEAF, WHITE } from './palette.mjs';
 import { headband, pin } from './scalp.mjs';
-import { SIDES, ball, paint, place, ring, times, tube } from './shapes.mjs';
+import { SIDES, ball, paint, place, ring, tube } from './shapes.mjs';
 import { bow, crescent, flower, heart, leaf, star } from './trinkets.mjs';
 
 /** @import {Part} from './shapes.mjs' */

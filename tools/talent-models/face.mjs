@@ -1,5 +1,6 @@
+import times from 'lodash/times.js';
 import { ROSE, WHITE } from './palette.mjs';
-import { SIDES, ball, lathe, loop, mix, paint, skin, times } from './shapes.mjs';
+import { SIDES, ball, lathe, loop, mix, paint, skin } from './shapes.mjs';
 
 /** @import {Part, Point} from './shapes.mjs' */
 /** @import {Look} from './cast.mjs' */

@@ -1,6 +1,7 @@
+import times from 'lodash/times.js';
 import { EXTRAS } from './hairExtras.mjs';
 import { onHair } from './scalp.mjs';
-import { SIDES, ball, lerp, lined, loop, paint, refine, skin, times, tube } from './shapes.mjs';
+import { SIDES, ball, lerp, lined, loop, paint, refine, skin, tube } from './shapes.mjs';
 
 /** @import {Point, Shape} from './shapes.mjs' */
 

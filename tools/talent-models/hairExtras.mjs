@@ -1,5 +1,6 @@
+import times from 'lodash/times.js';
 import { onHair } from './scalp.mjs';
-import { SIDES, ball, lerp, refine, times, tube } from './shapes.mjs';
+import { SIDES, ball, lerp, refine, tube } from './shapes.mjs';
 
 /** @import {Point, Shape} from './shapes.mjs' */
 

@@ -1,18 +1,7 @@
+import times from 'lodash/times.js';
 import { GOLD, INK, ROSE, WHITE } from './palette.mjs';
 import { headband, onHair, pin } from './scalp.mjs';
-import {
-  ball,
-  lathe,
-  lerp,
-  lined,
-  paint,
-  place,
-  refine,
-  ring,
-  skin,
-  times,
-  tube,
-} from './shapes.mjs';
+import { ball, lathe, lerp, lined, paint, place, refine, ring, skin, tube } from './shapes.mjs';
 import { flower } from './trinkets.mjs';
 
 /** @import {Part} from './shapes.mjs' */

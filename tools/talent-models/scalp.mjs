@@ -1,4 +1,5 @@
-import { degToRad, lerp, place, times, tube } from './shapes.mjs';
+import times from 'lodash/times.js';
+import { degToRad, lerp, place, tube } from './shapes.mjs';
 
 /** @import {Part, Point} from './shapes.mjs' */
 

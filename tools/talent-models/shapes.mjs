@@ -1,3 +1,4 @@
+import times from 'lodash/times.js';
 import * as THREE from 'three';
 import { mergeGeometries, mergeVertices } from 'three/addons/utils/BufferGeometryUtils.js';
 
@@ -8,13 +9,10 @@ import { mergeGeometries, mergeVertices } from 'three/addons/utils/BufferGeometr
  * @typedef {{shape: Shape, color: string, finish: Finish}} Part
  */
 
-export const TURN = Math.PI * 2;
+const TURN = Math.PI * 2;
 export const SIDES = [-1, 1];
 export const { degToRad, lerp } = THREE.MathUtils;
 const vector = (/** @type {Point} */ point) => new THREE.Vector3(...point);
-
-/** @type {<T>(count: number, make: (index: number) => T) => T[]} */
-export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
 /** @type {(from: string, to: string, amount: number) => string} */
 export function mix(from, to, amount) {

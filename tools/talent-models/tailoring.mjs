@@ -1,5 +1,6 @@
+import times from 'lodash/times.js';
 import { BODY_DEPTH, legs } from './body.mjs';
-import { SIDES, ball, lerp, lined, paint, place, ring, skin, times, tube } from './shapes.mjs';
+import { SIDES, ball, lerp, lined, paint, place, ring, skin, tube } from './shapes.mjs';
 
 /** @import {Part, Point} from './shapes.mjs' */
 

@@ -1,5 +1,5 @@
 import { COLOURS, shadow, sparkle } from './lights.mjs';
-import { across, at, clip, disc, line, outward, rect, shape, times, turn } from '../svg.mjs';
+import { across, at, clip, disc, line, outward, rect, repeat, shape, turn } from '../svg.mjs';
 
 /** @type {(x: number, y: number, scale: number, lean: number, colour: string) => string} */
 export const paper = (x, y, scale, lean, colour) =>
@@ -11,7 +11,7 @@ export const paper = (x, y, scale, lean, colour) =>
       lean,
       rect(-28, -33, 60, 72, '#00000028'),
       rect(-30, -36, 60, 72, colour),
-      times(5, (i, random) => line(`M-21 ${i * 10 - 16}h${random(22, 42)}`, '#4a406870', 1.6)),
+      repeat(5, (i, random) => line(`M-21 ${i * 10 - 16}h${random(22, 42)}`, '#4a406870', 1.6)),
     ),
   );
 
@@ -46,7 +46,7 @@ export const sugarStar = (x, y, scale, colour) =>
     turn(
       x * 7,
       disc(1, 2, 12, '#20102030'),
-      times(8, (i) => turn(i * 45, disc(0, -9, 3.8, colour))),
+      repeat(8, (i) => turn(i * 45, disc(0, -9, 3.8, colour))),
       disc(0, 0, 9.5, colour),
     ),
     disc(0, 0, 11, outward('#ffffff78', '#ffffff00')),
@@ -65,7 +65,7 @@ export const sugarJar = (x, y, scale) =>
     rect(-100, -230, 200, 230, '#ffe9d028', 36),
     clip(
       rect(-96, -226, 192, 218, '#000', 32),
-      times(99, (i, random) =>
+      repeat(99, (i, random) =>
         sugarStar(
           -88 + (i % 11) * 18 + random(-4, 4),
           -18 - Math.floor(i / 11) * 18 + random(-5, 5),
@@ -101,5 +101,5 @@ export const shirt = (x, y, scale, colour) =>
     shape('M16 0L44 10L69 87L54 94L36 46Q36 90 46 128L22 136Q26 60 16 0', '#60206020'),
     shape('M-16-2L0 14L-10 25L-22 6ZM16-2L0 14L10 25L22 6Z', '#ffffffa0'),
     line('M0 14Q2 80 8 137', '#60206038', 1.5),
-    times(5, (i) => disc(4 + i * 1.4, 34 + i * 21, 2, '#fff')),
+    repeat(5, (i) => disc(4 + i * 1.4, 34 + i * 21, 2, '#fff')),
   );

@@ -11,8 +11,8 @@ import {
   outward,
   oval,
   rect,
+  repeat,
   shape,
-  times,
 } from '../svg.mjs';
 
 /** The talents' colours, unit by unit: Sugar Comet's six come first. */
@@ -44,7 +44,7 @@ export const bokeh = (count, top, bottom, colours) =>
   light(
     blur(
       3,
-      times(count, (i, random) =>
+      repeat(count, (i, random) =>
         fade(
           random(0.12, 0.5),
           disc(random(0, 960), random(top, bottom), random(10, 36), colours[i % colours.length]),
@@ -76,7 +76,7 @@ export const lantern = (x, y, scale, colour = '#ff7a3c') =>
     scale,
     glow(0, 0, 130, colour),
     oval(0, 0, 36, 44, outward('#fff8d6', '#ffd27a', colour)),
-    times(7, (i) => {
+    repeat(7, (i) => {
       const half = 36 * Math.sqrt(1 - ((i - 3) / 4) ** 2);
       return line(`M${-half} ${(i - 3) * 11}q${half} 6 ${2 * half} 0`, '#a8401c44', 1.2);
     }),
@@ -88,7 +88,7 @@ export const lantern = (x, y, scale, colour = '#ff7a3c') =>
 /** @type {(left: number, right: number, y: number, sag: number, colours: string[]) => string} */
 export const fairyLights = (left, right, y, sag, colours) =>
   line(`M${left} ${y}Q${(left + right) / 2} ${y + 2 * sag} ${right} ${y}`, '#2a2038') +
-  times(12, (i) => {
+  repeat(12, (i) => {
     const along = (i + 0.5) / 12;
     const colour = colours[i % colours.length];
     return at(
@@ -108,7 +108,7 @@ export const firework = (x, y, radius, colour) =>
     y,
     radius / 100,
     glow(0, 0, 170, colour, 0.55),
-    times(96, (i, random) => {
+    repeat(96, (i, random) => {
       const reach = [100, 74, 44][i % 3] * random(0.92, 1.04);
       const [endX, endY] = [
         Math.cos((i * Math.PI) / 48) * reach,

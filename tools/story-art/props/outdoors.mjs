@@ -1,12 +1,12 @@
 import { glow } from './lights.mjs';
-import { at, blur, disc, down, fade, line, oval, rect, shape, times, turn } from '../svg.mjs';
+import { at, blur, disc, down, fade, line, oval, rect, repeat, shape, turn } from '../svg.mjs';
 
 /** @type {(...colours: string[]) => string} */
 export const backdrop = (...colours) => rect(0, 0, 960, 720, down(...colours));
 
 /** @type {(count: number, bottom: number) => string} */
 export const stars = (count, bottom) =>
-  times(count, (_, random) =>
+  repeat(count, (_, random) =>
     fade(random(0.3, 1), disc(random(0, 960), random(0, bottom), random(0.6, 1.7), '#fff')),
   );
 
@@ -41,11 +41,11 @@ export const cloud = (x, y, scale, top, base) =>
 
 /** @type {(ground: number, tallest: number, colour: string, lit: string, seed?: number) => string} */
 export const skyline = (ground, tallest, colour, lit, seed = 1) =>
-  times(
+  repeat(
     20,
     (i, random) => {
       const height = random(0.3, 1) * tallest;
-      const windows = times(Math.floor(height / 14) * 4, (n) =>
+      const windows = repeat(Math.floor(height / 14) * 4, (n) =>
         random(0, 1) < 0.3 ? rect(6 + (n % 4) * 10, 7 + Math.floor(n / 4) * 13, 5, 6, lit) : '',
       );
       return at(
@@ -63,13 +63,13 @@ export const skyline = (ground, tallest, colour, lit, seed = 1) =>
 
 /** @type {(count: number) => string} */
 export const rain = (count) =>
-  times(count, (_, random) =>
+  repeat(count, (_, random) =>
     fade(random(0.12, 0.45), line(`M${random(0, 980)} ${random(-30, 700)}l-7 36`, '#d6e8ff', 1.3)),
   );
 
 /** @type {(top: number, count: number) => string} */
 export const ripples = (top, count) =>
-  times(count, (_, random) =>
+  repeat(count, (_, random) =>
     at(
       random(0, 960),
       random(top, 720),
@@ -80,7 +80,7 @@ export const ripples = (top, count) =>
 
 /** @type {(x: number, top: number, depth: number, colour: string) => string} Light on water. */
 export const glitter = (x, top, depth, colour) =>
-  times(70, (i, random) =>
+  repeat(70, (i, random) =>
     fade(
       random(0.3, 0.9),
       oval(
@@ -118,7 +118,7 @@ export const sitter = (x, y, scale, colour) =>
 
 /** @type {(x: number, y: number, colour: string) => string} */
 export const gulls = (x, y, colour) =>
-  times(5, (_, random) =>
+  repeat(5, (_, random) =>
     at(
       x + random(-110, 110),
       y + random(-50, 50),
@@ -134,7 +134,7 @@ export const fir = (x, y, scale, colour, snow = colour) =>
     y,
     scale,
     rect(-3, -14, 6, 14, colour),
-    times(4, (i) =>
+    repeat(4, (i) =>
       at(
         0,
         -10 - i * 19,
@@ -149,7 +149,7 @@ export const fir = (x, y, scale, colour, snow = colour) =>
 export const railing = (top, bottom, colour) =>
   rect(0, top, 960, 8, colour) +
   rect(0, bottom - 22, 960, 5, colour) +
-  times(25, (i) => rect(i * 40, top, i % 4 ? 3 : 9, bottom - top, colour));
+  repeat(25, (i) => rect(i * 40, top, i % 4 ? 3 : 9, bottom - top, colour));
 
 /** @type {(x: number, y: number, scale: number) => string} */
 export const hydrangea = (x, y, scale) =>
@@ -157,16 +157,16 @@ export const hydrangea = (x, y, scale) =>
     x,
     y,
     scale,
-    times(7, (i) =>
+    repeat(7, (i) =>
       turn(i * 51, shape('M0 0Q34-44 0-86Q-34-44 0 0', i % 2 ? '#1f5a55' : '#17444a')),
     ),
     disc(0, 0, 46, '#4a4aa8'),
-    times(34, (i) =>
+    repeat(34, (i) =>
       at(
         Math.cos(i * 2.4) * Math.sqrt(i) * 7.6,
         Math.sin(i * 2.4) * Math.sqrt(i) * 7.6,
         1,
-        times(4, (n) =>
+        repeat(4, (n) =>
           turn(n * 90 + i * 20, oval(0, -5, 4, 5, ['#9db0ff', '#c2a4f5', '#7c8cf0'][i % 3])),
         ),
         disc(0, 0, 1.3, '#fff'),

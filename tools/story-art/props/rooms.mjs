@@ -10,28 +10,28 @@ import {
   line,
   oval,
   rect,
+  repeat,
   shape,
-  times,
   turn,
 } from '../svg.mjs';
 
 /** @type {(top: number, far: string, near: string, seam?: string) => string} */
 export const floor = (top, far, near, seam = '#00000022') =>
   rect(0, top, 960, 720 - top, down(far, near)) +
-  times(25, (i) => line(`M${480 + (i - 12) * 56} ${top}L${480 + (i - 12) * 130} 720`, seam));
+  repeat(25, (i) => line(`M${480 + (i - 12) * 56} ${top}L${480 + (i - 12) * 130} 720`, seam));
 
 /** @type {(top: number, far: string, near: string) => string} */
 export const tabletop = (top, far, near) =>
   rect(0, top, 960, 720 - top, down(far, near)) +
   rect(0, top, 960, 3, '#ffffff30') +
-  times(22, (_, random) =>
+  repeat(22, (_, random) =>
     line(`M${random(-200, 800)} ${random(top + 12, 720)}q150 ${random(-7, 7)} 360 0`, '#2a0f0a18'),
   );
 
 /** @type {(top: number, rows: number, size: number, grout: string) => string} */
 export const tiles = (top, rows, size, grout) =>
-  times(rows + 1, (i) => rect(0, top + i * size, 960, 1.5, grout)) +
-  times(Math.ceil(960 / size), (i) => rect(i * size, top, 1.5, rows * size, grout));
+  repeat(rows + 1, (i) => rect(0, top + i * size, 960, 1.5, grout)) +
+  repeat(Math.ceil(960 / size), (i) => rect(i * size, top, 1.5, rows * size, grout));
 
 /** @type {(x: number, y: number, w: number, h: number, frame: string, panes: number, ...view: string[]) => string} */
 export const windowOnto = (x, y, w, h, frame, panes, ...view) =>
@@ -45,13 +45,13 @@ export const windowOnto = (x, y, w, h, frame, panes, ...view) =>
         '#ffffff0d',
       ),
     ),
-    times(panes - 1, (i) => rect(x + ((i + 1) * w) / panes - 4, y, 8, h, frame)),
+    repeat(panes - 1, (i) => rect(x + ((i + 1) * w) / panes - 4, y, 8, h, frame)),
     rect(x - 20, y + h + 4, w + 40, 12, frame, 3),
   );
 
 /** @type {(x: number, width: number, drop: number, dark: string, lit: string) => string} */
 export const curtain = (x, width, drop, dark, lit) =>
-  times(5, (i) =>
+  repeat(5, (i) =>
     rect(
       x + (i * width) / 5,
       -30,
@@ -90,7 +90,7 @@ export const plant = (x, y, scale, leaf = '#3f8a62', pot = '#c9775a') =>
       0,
       -38,
       1,
-      times(9, (i, random) =>
+      repeat(9, (i, random) =>
         turn(
           (i - 4) * 18,
           at(
@@ -110,7 +110,7 @@ export const plant = (x, y, scale, leaf = '#3f8a62', pot = '#c9775a') =>
 
 /** @type {(x: number, y: number, count: number, colours: string[]) => string} */
 export const books = (x, y, count, colours) =>
-  times(count, (i, random) => {
+  repeat(count, (i, random) => {
     const height = random(54, 82);
     return (
       rect(x + i * 20, y - height, 18, height, colours[i % colours.length], 2) +
@@ -126,7 +126,7 @@ export const clock = (x, y, scale, hours) =>
     scale,
     disc(0, 0, 40, '#2c2640'),
     disc(0, 0, 35, '#f4ecdc'),
-    times(12, (i) => turn(i * 30, line('M0-31V-27', '#4a4058'))),
+    repeat(12, (i) => turn(i * 30, line('M0-31V-27', '#4a4058'))),
     turn(hours * 30, line('M0 2V-17', '#2c2640', 4)),
     turn(hours * 360, line('M0 3V-26', '#2c2640', 2.5)),
     disc(0, 0, 3, '#e2485a'),

@@ -1,13 +1,25 @@
 import { COLOURS, glow } from './lights.mjs';
 import { windowOnto } from './rooms.mjs';
-import { at, bothSides, disc, down, group, line, oval, rect, shape, times, turn } from '../svg.mjs';
+import {
+  at,
+  bothSides,
+  disc,
+  down,
+  group,
+  line,
+  oval,
+  rect,
+  repeat,
+  shape,
+  turn,
+} from '../svg.mjs';
 
 /** Voltage Avenue along the seat, with the leader fourth. */
 const SEATS = [10, 11, 14, 9, 12, 13];
 
 /** @type {(leaderLean: number) => string} The others lean on a leader who is upright. */
 const passengers = (leaderLean) =>
-  times(6, (i) => {
+  repeat(6, (i) => {
     const lean = leaderLean ? (i === 3 ? leaderLean : 0) : [20, 18, 16, 0, -16, -19][i];
     return at(
       [256, 342, 428, 534, 640, 722][i] - (leaderLean ? [14, 4, -8, 2, 12, -2][i] : 0),
@@ -25,7 +37,7 @@ const passengers = (leaderLean) =>
             lean,
             rect(-8, -14, 16, 18, '#3c2444'),
             oval(0, -32, 24, 27, '#3c2444'),
-            times(7, (n) =>
+            repeat(7, (n) =>
               at(
                 0,
                 -34,
@@ -49,7 +61,7 @@ export const carriage = (paint, leaderLean) =>
     line('M0 132H960M0 110Q480 146 960 110M740 216L690 176L750 134M716 134H784', '#201c40', 3),
     rect(120, 204, 220, 30, '#383c68', 10),
     rect(-20, 222, 1000, 336, down(...paint), 20),
-    times(3, (i) => rect(0, 234 + i * 8, 960, 2, '#00000018')),
+    repeat(3, (i) => rect(0, 234 + i * 8, 960, 2, '#00000018')),
     rect(0, 476, 960, 24, '#ff7a1a'),
     rect(0, 506, 960, 7, '#00a6b8'),
     windowOnto(
@@ -61,7 +73,7 @@ export const carriage = (paint, leaderLean) =>
       1,
       rect(190, 274, 580, 176, down('#fff6d0', '#ffc878')),
       line('M190 284H770', '#c89860', 4),
-      times(9, (i) =>
+      repeat(9, (i) =>
         at(224 + i * 64, 284, 1, turn(8, line('M0 0V14L-9 30H9L0 14', '#c89860', 3))),
       ),
       passengers(leaderLean),
@@ -74,6 +86,6 @@ export const carriage = (paint, leaderLean) =>
     rect(0, 556, 960, 22, '#14122c'),
     bothSides(disc(110, 572, 28, '#14122c'), disc(210, 572, 28, '#14122c')),
     rect(0, 598, 960, 20, '#201c40'),
-    times(8, (i) => line(`M${i * 120} 618l60 60l60-60`, '#201c40', 8)),
+    repeat(8, (i) => line(`M${i * 120} 618l60 60l60-60`, '#201c40', 8)),
     rect(0, 676, 960, 10, '#201c40'),
   );

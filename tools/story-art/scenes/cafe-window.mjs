@@ -11,8 +11,8 @@ import {
   line,
   oval,
   rect,
+  repeat,
   shape,
-  times,
   turn,
 } from '../svg.mjs';
 
@@ -29,26 +29,26 @@ export default group(
     cloud(560, 160, 0.9, '#fff', '#ffe8d8'),
     blur(
       2,
-      times(7, (i, random) =>
+      repeat(7, (i, random) =>
         at(
           180 + i * 88,
           random(230, 290),
           1,
           rect(0, 0, 86, 240, ['#f0c0a0', '#e8d8c0', '#d8a8a0'][i % 3]),
           shape('M-4 0L12-26H74L90 0Z', '#8880a0'),
-          times(6, (n) => rect(14 + (n % 2) * 38, 20 + Math.floor(n / 2) * 52, 20, 32, '#8898b8')),
+          repeat(6, (n) => rect(14 + (n % 2) * 38, 20 + Math.floor(n / 2) * 52, 20, 32, '#8898b8')),
         ),
       ),
-      times(26, (_, random) =>
+      repeat(26, (_, random) =>
         disc(random(660, 800), random(170, 330), random(18, 34), '#d8b850c0'),
       ),
     ),
-    times(12, (i) => rect(190 + i * 49, 30, 49, 84, i % 2 ? '#fff4e0' : '#d86048', 22)),
+    repeat(12, (i) => rect(190 + i * 49, 30, 49, 84, i % 2 ? '#fff4e0' : '#d86048', 22)),
   ),
   line('M430 230a50 50 0 1 0 100 0a50 50 0 1 0-100 0', '#e8b040', 4),
   sparkle(480, 230, 40, '#e8b040'),
   rect(0, 470, 960, 130, '#40242a'),
-  times(8, (i) => rect(12 + i * 120, 486, 96, 96, '#ffffff0a', 3)),
+  repeat(8, (i) => rect(12 + i * 120, 486, 96, 96, '#ffffff0a', 3)),
   floor(600, '#7c4c38', '#301c24'),
   beam('M200 440H770L900 720H60Z', '#ffd898', 0.4),
   pendant(96, 150, '#2c6454'),
@@ -73,6 +73,6 @@ export default group(
   rect(436, 538, 92, 6, '#fff'),
   rect(472, 484, 16, 44, '#a8d8d8', 7),
   line('M480 486V456', '#48784c', 3),
-  times(6, (i) => at(480, 448, 1, turn(i * 60, oval(0, -10, 6, 10, '#ff9e6b')))),
+  repeat(6, (i) => at(480, 448, 1, turn(i * 60, oval(0, -10, 6, 10, '#ff9e6b')))),
   disc(480, 448, 5, '#ffe070'),
 );

@@ -13,8 +13,8 @@ import {
   line,
   oval,
   rect,
+  repeat,
   shape,
-  times,
   turn,
 } from '../svg.mjs';
 
@@ -29,7 +29,7 @@ export default group(
   ),
   bokeh(22, 30, 420, ['#ffe0a0', '#ffb070']),
   tabletop(480, '#f8e4cc', '#b88c74'),
-  times(2, (i) => {
+  repeat(2, (i) => {
     const soda = i ? ['#a8f890', '#10a858'] : ['#ffd890', '#ff7838'];
     const bowl = 'M-76-270H76Q76-120 20-76H-20Q-76-120-76-270Z';
     return at(
@@ -45,7 +45,7 @@ export default group(
       shape(bowl, down(...soda)),
       clip(
         shape(bowl, '#000'),
-        times(5, (n, random) =>
+        repeat(5, (n, random) =>
           at(
             random(-40, 40),
             -230 + n * 24,
@@ -53,12 +53,12 @@ export default group(
             turn(random(0, 80), rect(-20, -20, 40, 40, '#ffffff40', 8)),
           ),
         ),
-        times(30, (_, random) =>
+        repeat(30, (_, random) =>
           disc(random(-66, 66), random(-260, -90), random(1.5, 4), '#ffffffa0'),
         ),
       ),
       disc(-6, -290, 50, down('#fffef4', '#f8e4b0')),
-      times(8, (n) => disc(-64 + n * 18, -266 + (n % 2) * 4, 14, '#fffaf0')),
+      repeat(8, (n) => disc(-64 + n * 18, -266 + (n % 2) * 4, 14, '#fffaf0')),
       disc(-26, -344, 16, '#e02040'),
       disc(-31, -349, 4, '#ffffffb0'),
       line('M-26-358q0-22 18-30', '#6c4828', 3),
@@ -76,7 +76,7 @@ export default group(
       rect(-56, -84, 112, 176, '#28202c', 16),
       rect(-49, -76, 98, 160, down('#305c50', '#183038'), 10),
       disc(0, -36, 20, '#f0d8b8'),
-      times(11, (i, random) => {
+      repeat(11, (i, random) => {
         const h = random(6, 34);
         return rect(-38 + i * 7, 20 - h / 2, 4, h, '#98f0b8', 2);
       }),

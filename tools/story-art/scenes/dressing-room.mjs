@@ -2,11 +2,11 @@ import { pinnedNote, shirt } from '../props/belongings.mjs';
 import { glow, shadow, sparkle } from '../props/lights.mjs';
 import { backdrop } from '../props/outdoors.mjs';
 import { clock, mug, steam, tabletop, windowOnto } from '../props/rooms.mjs';
-import { across, at, blur, disc, group, line, rect, shape, times, turn } from '../svg.mjs';
+import { across, at, blur, disc, group, line, rect, repeat, shape, turn } from '../svg.mjs';
 
 export default group(
   backdrop('#2c1838', '#502a50', '#281430'),
-  times(24, (i) => rect(i * 40, 0, 16, 520, '#ffffff06')),
+  repeat(24, (i) => rect(i * 40, 0, 16, 520, '#ffffff06')),
   windowOnto(
     250,
     90,
@@ -19,13 +19,13 @@ export default group(
       3,
       rect(570, 170, 110, 280, '#3a2450'),
       line('M260 210H520', '#d8c0d0', 5),
-      times(4, (i) =>
+      repeat(4, (i) =>
         shirt(300 + i * 58, 216, 1.1, ['#9e1233', '#2a2038', '#7b2fd6', '#e8dcec'][i]),
       ),
     ),
   ),
-  times(6, (i) => glow(256 + i * 92, 70, 90, '#ffcf8a') + disc(256 + i * 92, 70, 16, '#fffbea')),
-  times(8, (i) =>
+  repeat(6, (i) => glow(256 + i * 92, 70, 90, '#ffcf8a') + disc(256 + i * 92, 70, 16, '#fffbea')),
+  repeat(8, (i) =>
     at(
       i % 2 ? 742 : 228,
       150 + Math.floor(i / 2) * 84,
@@ -43,7 +43,7 @@ export default group(
     across('#100c1c', '#30244a', '#181028'),
   ),
   line('M72 232H128M30 350Q100 384 170 350M14 410Q100 446 184 410', '#8868b8', 4),
-  times(14, (_, random) => sparkle(random(50, 150), random(260, 440), random(3, 6), '#d8c8ff')),
+  repeat(14, (_, random) => sparkle(random(50, 150), random(260, 440), random(3, 6), '#d8c8ff')),
   tabletop(500, '#a8706c', '#48283c'),
   glow(480, 530, 380, '#ffcf8a', 0.5, 90),
   at(
@@ -51,9 +51,9 @@ export default group(
     550,
     1,
     shadow(0, 0, 70, 12),
-    times(9, (i) => line(`M0-60L${(i - 4) * 20} ${-180 + (i % 3) * 26}`, '#2c5a44', 4)),
+    repeat(9, (i) => line(`M0-60L${(i - 4) * 20} ${-180 + (i % 3) * 26}`, '#2c5a44', 4)),
     shape('M-30-100H30Q50-20 26 0H-26Q-50-20-30-100', across('#b4a0d8', '#584080')),
-    times(9, (i) =>
+    repeat(9, (i) =>
       at(
         (i - 4) * 20,
         -180 + (i % 3) * 26,
@@ -69,7 +69,7 @@ export default group(
   sparkle(608, 520, 16, '#a8b8e8'),
   mug(690, 616, 1.1, '#faf8f5'),
   steam(690, 556, 1),
-  times(
+  repeat(
     4,
     (i) =>
       rect(

@@ -12,8 +12,8 @@ import {
   line,
   oval,
   rect,
+  repeat,
   shape,
-  times,
   turn,
 } from '../svg.mjs';
 
@@ -21,7 +21,7 @@ export default group(
   backdrop('#dff4f6', '#a8d4e2', '#7cb0cc'),
   bothSides(
     shape('M0 0L130 70V500L0 660Z', across('#5c8cb0', '#a4cee0')),
-    times(6, (i) => line(`M20 ${150 + i * 70}L110 ${180 + i * 52}`, '#ffffff48', 5)),
+    repeat(6, (i) => line(`M20 ${150 + i * 70}L110 ${180 + i * 52}`, '#ffffff48', 5)),
   ),
   glow(480, 90, 480, '#fff6d0', 0.9),
   blur(
@@ -31,10 +31,10 @@ export default group(
     rect(180, 350, 110, 90, '#5c9ce0'),
     disc(235, 395, 26, '#fff'),
     rect(660, 320, 150, 205, '#7c9a48', 28),
-    times(4, (i) => oval(688 + i * 32, 430, 13, 72, '#4c7430')),
+    repeat(4, (i) => oval(688 + i * 32, 430, 13, 72, '#4c7430')),
     rect(670, 294, 130, 34, '#d8584c', 7),
     rect(680, 410, 110, 56, '#f8f0d4', 6),
-    times(5, (i) => oval(220 + i * 52, 88, 22, 29, '#f4d4ac')),
+    repeat(5, (i) => oval(220 + i * 52, 88, 22, 29, '#f4d4ac')),
     rect(590, 30, 190, 88, '#f490a8', 12),
   ),
   shape('M60 100H900L960 132H0Z', '#ffffff78'),
@@ -58,7 +58,7 @@ export default group(
   ),
   at(506, 357, 1, turn(8, oval(0, 0, 86, 22, '#8a4014'), oval(-30, -5, 30, 5, '#ffffff58'))),
   line('M404 430L380 516', '#ffffffa0', 9),
-  times(12, (_, random) => disc(random(440, 580), random(470, 560), random(2, 4), '#c8842c80')),
+  repeat(12, (_, random) => disc(random(440, 580), random(470, 560), random(2, 4), '#c8842c80')),
   shape(
     'M464 350Q450 326 480 318Q478 296 508 294Q540 300 538 322Q566 336 546 360Q504 374 464 350',
     '#fffdf6',

@@ -1,6 +1,6 @@
 import { firework, glow } from '../props/lights.mjs';
 import { backdrop, fir, glitter, sitter, skyline, stars } from '../props/outdoors.mjs';
-import { at, disc, down, fade, group, line, rect, shape, times } from '../svg.mjs';
+import { at, disc, down, fade, group, line, rect, repeat, shape } from '../svg.mjs';
 
 export default group(
   backdrop('#080a2c', '#241c60', '#583070', '#101038'),
@@ -17,7 +17,7 @@ export default group(
   glitter(470, 478, 140, '#ffc850'),
   fade(0.7, glitter(210, 478, 110, '#ff70b4'), glitter(740, 478, 110, '#50d8e8')),
   shape('M0 620Q480 590 960 620V720H0Z', '#08061c'),
-  times(5, (i) => sitter(350 + i * 62, 612, [1.45, 1.75, 1, 1.25, 1.5][i], '#08061c')),
+  repeat(5, (i) => sitter(350 + i * 62, 612, [1.45, 1.75, 1, 1.25, 1.5][i], '#08061c')),
   disc(536, 526, 6, '#08061c'),
   line('M336 560L312 516', '#08061c', 8),
   at(

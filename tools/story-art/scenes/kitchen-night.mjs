@@ -2,7 +2,7 @@ import { pinnedNote } from '../props/belongings.mjs';
 import { COLOURS, beam, glow, shadow } from '../props/lights.mjs';
 import { backdrop, moon, skyline, stars } from '../props/outdoors.mjs';
 import { clock, floor, mug, plant, steam, tiles, windowOnto } from '../props/rooms.mjs';
-import { across, at, disc, down, group, line, oval, rect, shape, times } from '../svg.mjs';
+import { across, at, disc, down, group, line, oval, rect, repeat, shape } from '../svg.mjs';
 
 export default group(
   backdrop('#171b40', '#2c3568', '#232850'),
@@ -22,9 +22,9 @@ export default group(
   plant(340, 324, 0.6, '#2f6a68', '#785068'),
   clock(160, 110, 1.1, 2),
   rect(30, 240, 230, 8, '#5a4660'),
-  times(6, (i) => mug(52 + i * 37, 240, 0.52, COLOURS[i])),
+  repeat(6, (i) => mug(52 + i * 37, 240, 0.52, COLOURS[i])),
   line('M40 285H250', '#8088b0', 4),
-  times(
+  repeat(
     4,
     (i) =>
       line(`M${70 + i * 50} 285v56`, '#9aa2c8', 4) +
@@ -32,7 +32,7 @@ export default group(
   ),
   floor(590, '#2a2548', '#171430'),
   rect(0, 450, 690, 140, down('#323c6c', '#20264c')),
-  times(
+  repeat(
     5,
     (i) =>
       rect(12 + i * 136, 474, 124, 104, '#ffffff0c', 4) +
@@ -55,7 +55,7 @@ export default group(
   rect(716, 316, 8, 90, '#e4ecf4', 4),
   pinnedNote(810, 210, 1, 5, '#fff2c4'),
   pinnedNote(850, 370, 0.8, -8, '#ffc8de'),
-  times(6, (i) => disc(760 + i * 24, 470 + (i % 2) * 12, 8, COLOURS[i])),
+  repeat(6, (i) => disc(760 + i * 24, 470 + (i % 2) * 12, 8, COLOURS[i])),
   rect(696, 298, 6, 300, '#fff4c4'),
   glow(698, 450, 110, '#ffe09a', 0.8, 280),
   beam('M698 598L300 720H640Z', '#ffe09a', 0.6),
@@ -64,7 +64,7 @@ export default group(
   rect(60, 678, 24, 42, '#38202c'),
   rect(596, 678, 24, 42, '#38202c'),
   glow(340, 600, 300, '#ffc46b', 0.5, 90),
-  times(5, (i) =>
+  repeat(5, (i) =>
     at(
       190 + i * 62,
       600 + (i % 2) * 16,

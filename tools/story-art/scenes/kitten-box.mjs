@@ -1,7 +1,7 @@
 import { bokeh, glow, shadow, sparkle } from '../props/lights.mjs';
 import { backdrop } from '../props/outdoors.mjs';
 import { tabletop } from '../props/rooms.mjs';
-import { at, disc, down, group, line, oval, rect, shape, times, turn } from '../svg.mjs';
+import { at, disc, down, group, line, oval, rect, repeat, shape, turn } from '../svg.mjs';
 
 export default group(
   backdrop('#241838', '#54345c', '#38203c'),
@@ -24,7 +24,7 @@ export default group(
       shape('M-86-50Q-94-84-86-106Q-62-94-48-72ZM86-50Q94-84 86-106Q62-94 48-72Z', '#d8809c'),
       oval(0, 0, 110, 86, down('#302640', '#1c1628')),
       line('M-24-80l8-14l8 10l10-14l8 16', '#302640', 7),
-      times(2, (i) =>
+      repeat(2, (i) =>
         at(
           i * 88 - 44,
           0,
@@ -45,7 +45,7 @@ export default group(
   shape('M238 512H722L690 534H270Z', '#50281830'),
   shape('M580 436H660Q690 520 668 596L596 590Q614 510 580 436', '#8c44e4'),
   line('M600 566l70 6M604 550l68 6', '#e0c8ff', 4),
-  times(
+  repeat(
     2,
     (i) =>
       oval(420 + i * 104, 446, 31, 25, i ? '#1c1628' : '#fffaf4') +

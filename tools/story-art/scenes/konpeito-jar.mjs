@@ -2,7 +2,7 @@ import { sugarJar, sugarStar } from '../props/belongings.mjs';
 import { COLOURS, bokeh, glow, lantern, shadow, sparkle } from '../props/lights.mjs';
 import { backdrop } from '../props/outdoors.mjs';
 import { tabletop } from '../props/rooms.mjs';
-import { blur, group, times } from '../svg.mjs';
+import { blur, group, repeat } from '../svg.mjs';
 
 export default group(
   backdrop('#201838', '#543450', '#302038'),
@@ -10,9 +10,9 @@ export default group(
   blur(9, lantern(790, 220, 2.5)),
   tabletop(540, '#b07848', '#482830'),
   glow(480, 380, 420, '#ffc078', 0.8),
-  times(14, (i, random) => glow(random(160, 620), random(640, 700), 60, COLOURS[i], 0.5, 16)),
+  repeat(14, (i, random) => glow(random(160, 620), random(640, 700), 60, COLOURS[i], 0.5, 16)),
   sugarJar(470, 630, 1.95),
-  times(9, (i, random) => {
+  repeat(9, (i, random) => {
     const x = i < 4 ? 90 + i * 48 : 520 + i * 42;
     const y = random(610, 690);
     return (

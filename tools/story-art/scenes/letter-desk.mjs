@@ -2,7 +2,7 @@ import { envelope, paper } from '../props/belongings.mjs';
 import { beam, shadow } from '../props/lights.mjs';
 import { backdrop, fir } from '../props/outdoors.mjs';
 import { curtain, mug, plant, steam, tabletop, windowOnto } from '../props/rooms.mjs';
-import { across, at, disc, group, line, rect, shape, times, turn } from '../svg.mjs';
+import { across, at, disc, group, line, rect, repeat, shape, turn } from '../svg.mjs';
 
 export default group(
   backdrop('#6a5480', '#8c6c88', '#584060'),
@@ -15,17 +15,17 @@ export default group(
     3,
     backdrop('#a8c0f0', '#f8e4e8', '#fff'),
     shape('M200 290L340 170L440 250L560 140L760 290V360H200Z', '#ffffffc0'),
-    times(11, (i, random) =>
+    repeat(11, (i, random) =>
       fir(220 + i * 52, random(340, 370), random(0.7, 1.2), '#7c94bc', '#fff'),
     ),
-    times(90, (_, random) => disc(random(220, 740), random(40, 350), random(1.5, 3.5), '#fff')),
+    repeat(90, (_, random) => disc(random(220, 740), random(40, 350), random(1.5, 3.5), '#fff')),
   ),
   curtain(120, 120, 390, '#9c84c8', '#dccdf8'),
   curtain(720, 120, 390, '#9c84c8', '#dccdf8'),
   tabletop(400, '#d8a478', '#7c4838'),
   beam('M240 400H720L860 720H100Z', '#fff4e0', 0.4),
   plant(90, 470, 1.3, '#84b878'),
-  times(8, (i, random) =>
+  repeat(8, (i, random) =>
     rect(690 + random(-9, 9), 470 - i * 11, 150, 9, ['#fff4e4', '#f8d4dc', '#e0d8f8'][i % 3], 2),
   ),
   line('M768 392V480M768 392q-34-30-32-6t32 6q34-30 32-6t-32 6', '#c4445c', 4),

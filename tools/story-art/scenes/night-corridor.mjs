@@ -1,7 +1,7 @@
 import { COLOURS, beam, glow, shadow, sparkle } from '../props/lights.mjs';
 import { backdrop, moon } from '../props/outdoors.mjs';
 import { plant } from '../props/rooms.mjs';
-import { across, at, bothSides, down, group, line, oval, rect, shape, times } from '../svg.mjs';
+import { across, at, bothSides, down, group, line, oval, rect, repeat, shape } from '../svg.mjs';
 
 export default group(
   backdrop('#0c1028', '#141c3c'),
@@ -23,14 +23,14 @@ export default group(
   line('M104 152V438M30 300L160 302M252 216V394', '#0c1028', 6),
   beam('M180 600L470 610L520 700L70 690ZM310 500L500 506L520 550L250 546Z', '#88a8ff', 0.6),
   beam('M160 176L520 690H180L30 460Z', '#88a8ff', 0.14),
-  times(3, (i) =>
+  repeat(3, (i) =>
     at(480, 50 + i * (90 - i * 7), 1 - i * 0.3, shape('M-70 0H70L60 18H-60Z', '#303c68')),
   ),
   glow(720, 400, 380, '#80d8ff', 0.6),
   shape('M590 250L630 200V640L590 560Z', '#801c38'),
   rect(630, 200, 220, 440, across('#e04858', '#982040'), 8),
   rect(646, 220, 188, 232, down('#fff', '#b8ecff'), 6),
-  times(18, (i) =>
+  repeat(18, (i) =>
     at(
       656 + (i % 6) * 29,
       236 + Math.floor(i / 6) * 72,
@@ -48,7 +48,7 @@ export default group(
   glow(730, 690, 230, '#90e0ff', 0.6, 56),
   shadow(566, 556, 50, 40, 0.9),
   glow(564, 552, 44, '#ffe060', 0.6),
-  times(
+  repeat(
     2,
     (i) => oval(553 + i * 22, 552, 6, 7, '#ffe870') + oval(553 + i * 22, 552, 2, 6, '#100c20'),
   ),

@@ -2,7 +2,7 @@ import { paper, sugarJar } from '../props/belongings.mjs';
 import { COLOURS, glow, lantern, sparkle } from '../props/lights.mjs';
 import { backdrop, sitter, skyline } from '../props/outdoors.mjs';
 import { books, mug, steam, tabletop, windowOnto } from '../props/rooms.mjs';
-import { across, at, disc, group, line, oval, rect, shape, times, turn } from '../svg.mjs';
+import { across, at, disc, group, line, oval, rect, repeat, shape, turn } from '../svg.mjs';
 
 export default group(
   backdrop('#241c38', '#48344c', '#2c2038'),
@@ -16,12 +16,12 @@ export default group(
     backdrop('#101848', '#5060a8', '#5060a8'),
     skyline(402, 210, '#283070', '#ffd98a70', 3),
     skyline(402, 120, '#181c48', '#ffd98a'),
-    times(80, (_, random) => disc(random(300, 720), random(70, 400), random(1, 2.8), '#ffffffd0')),
-    times(5, (i) => rect(300, 70 + i * 14, 420, 9, '#887088')),
+    repeat(80, (_, random) => disc(random(300, 720), random(70, 400), random(1, 2.8), '#ffffffd0')),
+    repeat(5, (i) => rect(300, 70 + i * 14, 420, 9, '#887088')),
   ),
   rect(34, 100, 226, 250, '#583828', 6),
   rect(43, 109, 208, 232, '#a87850'),
-  times(9, (i, random) =>
+  repeat(9, (i, random) =>
     at(
       82 + (i % 3) * 66,
       148 + Math.floor(i / 3) * 76,
@@ -44,7 +44,7 @@ export default group(
   oval(700, 532, 52, 11, '#241420'),
   lantern(644, 316, 1.45),
   sugarJar(460, 580, 0.82),
-  times(8, (i, random) =>
+  repeat(8, (i, random) =>
     rect(60 + random(-8, 8), 560 - i * 12, 190, 10, i % 3 ? '#f0e0cc' : '#6888b0', 2),
   ),
   paper(270, 650, 1.6, -14, '#fff4e0'),

@@ -1,14 +1,14 @@
 import { beam, glow, sparkle } from '../props/lights.mjs';
 import { backdrop } from '../props/outdoors.mjs';
-import { at, disc, down, fade, group, line, oval, shape, times } from '../svg.mjs';
+import { at, disc, down, fade, group, line, oval, repeat, shape } from '../svg.mjs';
 
 export default group(
   backdrop('#05051a', '#141444', '#1c1450', '#08061c'),
   glow(480, 330, 620, '#5048d8', 0.6, 260),
   glow(220, 260, 300, '#b040c0', 0.3, 160),
   glow(760, 300, 300, '#3090e0', 0.35, 160),
-  times(7, (row) =>
-    times(
+  repeat(7, (row) =>
+    repeat(
       170,
       (i, random) => {
         const x = random(0, 960);
@@ -25,7 +25,7 @@ export default group(
       row + 3,
     ),
   ),
-  times(26, (_, random) =>
+  repeat(26, (_, random) =>
     at(
       random(20, 940),
       random(50, 480),

@@ -1,11 +1,11 @@
 import { COLOURS, beam, glow, shadow } from '../props/lights.mjs';
 import { backdrop, cloud, person, skyline } from '../props/outdoors.mjs';
 import { clock, floor, windowOnto } from '../props/rooms.mjs';
-import { at, blur, disc, down, group, light, line, rect, shape, times } from '../svg.mjs';
+import { at, blur, disc, down, group, light, line, rect, repeat, shape } from '../svg.mjs';
 
 export default group(
   backdrop('#54406c', '#b87c80', '#885868'),
-  times(3, (i) => rect(90 + i * 300, 22, 190, 9, '#e8c8c8', 4)),
+  repeat(3, (i) => rect(90 + i * 300, 22, 190, 9, '#e8c8c8', 4)),
   windowOnto(
     40,
     100,
@@ -17,7 +17,7 @@ export default group(
     rect(40, 390, 560, 60, '#b87868'),
     blur(
       2,
-      times(
+      repeat(
         3,
         (i) =>
           rect(110 + i * 150, 170, 100, 170, down('#ffc0a0', '#ffe8b8')) +
@@ -53,7 +53,7 @@ export default group(
     ),
   ),
   beam('M680 100H920L780 700H200Z', '#ffc888', 0.25),
-  times(6, (i) =>
+  repeat(6, (i) =>
     at(
       200 + i * 96,
       540 + Math.abs(i - 2.5) * -10 + 30,
@@ -68,14 +68,14 @@ export default group(
     shadow(-10, 4, 150, 14),
     shape('M-96-112H96L104 0H-104Z', '#241c34'),
     rect(-88, -104, 176, 92, down('#88a0e8', '#e0c8e0'), 3),
-    times(6, (i) => person(-68 + i * 27, i === 3 ? -36 : -20, 0.55, COLOURS[9 + ((i + 2) % 6)])),
+    repeat(6, (i) => person(-68 + i * 27, i === 3 ? -36 : -20, 0.55, COLOURS[9 + ((i + 2) % 6)])),
     rect(-80, -17, 110, 2, '#ff4868'),
     glow(0, -50, 170, '#a0b8ff', 0.25),
   ),
   shadow(130, 668, 120, 16),
   rect(40, 590, 180, 78, down('#9ca8bc', '#586080'), 32),
   line('M90 596q40-56 80 0M90 596v68M170 596v68', '#303450', 6),
-  times(
+  repeat(
     2,
     (i) =>
       shadow(650 + i * 50, 672, 36, 7) +
@@ -83,5 +83,5 @@ export default group(
       rect(646 + i * 50, 626, 28, 20, i ? '#8d99ae' : '#1f3fd8') +
       rect(653 + i * 50, 586, 14, 11, '#fff', 2),
   ),
-  times(36, (_, random) => disc(random(420, 860), random(200, 560), random(0.8, 2), '#fff0c8b0')),
+  repeat(36, (_, random) => disc(random(420, 860), random(200, 560), random(0.8, 2), '#fff0c8b0')),
 );

@@ -2,16 +2,16 @@ import { paper, pinnedNote } from '../props/belongings.mjs';
 import { glow, shadow } from '../props/lights.mjs';
 import { backdrop, moon, skyline, stars } from '../props/outdoors.mjs';
 import { clock, mug, tabletop, windowOnto } from '../props/rooms.mjs';
-import { across, at, disc, down, group, line, oval, rect, shape, times, turn } from '../svg.mjs';
+import { across, at, disc, down, group, line, oval, rect, repeat, shape, turn } from '../svg.mjs';
 
 export default group(
   backdrop('#181028', '#342050', '#181028'),
-  times(96, (i) =>
+  repeat(96, (i) =>
     at(
       (i % 12) * 80,
       Math.floor(i / 12) * 80,
       1,
-      times(4, (n) =>
+      repeat(4, (n) =>
         (i + Math.floor(i / 12)) % 2
           ? rect(6, 7 + n * 18, 68, 10, '#00000030', 3)
           : rect(7 + n * 18, 6, 10, 68, '#00000030', 3),
@@ -33,7 +33,7 @@ export default group(
   glow(480, 78, 230, '#ff3050', 0.9, 130),
   rect(400, 50, 160, 56, '#280c1c', 12),
   rect(408, 58, 144, 40, '#ff4860', 8),
-  times(11, (i, random) => {
+  repeat(11, (i, random) => {
     const h = random(8, 28);
     return rect(424 + i * 10.5, 78 - h / 2, 5, h, '#fff0f0', 2);
   }),
@@ -43,7 +43,7 @@ export default group(
   shadow(480, 660, 260, 26),
   shape('M320 500H640L700 650H260Z', down('#403c60', '#201c38')),
   rect(260, 650, 440, 16, '#100c20', 4),
-  times(9, (i, random) => {
+  repeat(9, (i, random) => {
     const along = random(0, 1);
     return (
       line(`M${480 + (i - 4) * 36} 566L${480 + (i - 4) * 43} 636`, '#0c0818', 4) +
@@ -72,7 +72,7 @@ export default group(
     turn(
       -18,
       rect(-32, -56, 64, 130, across('#e4dcf8', '#585078'), 32),
-      times(7, (i) => line(`M-26 ${-34 + i * 9}h52`, '#282040', 2.5)),
+      repeat(7, (i) => line(`M-26 ${-34 + i * 9}h52`, '#282040', 2.5)),
       rect(-36, 30, 72, 14, '#181028', 4),
     ),
   ),

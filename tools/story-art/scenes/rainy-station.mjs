@@ -1,7 +1,7 @@
 import { bokeh, glow, shadow } from '../props/lights.mjs';
 import { backdrop, rain, ripples, skyline } from '../props/outdoors.mjs';
 import { clock } from '../props/rooms.mjs';
-import { across, at, blur, disc, down, group, line, rect, shape, times, turn } from '../svg.mjs';
+import { across, at, blur, disc, down, group, line, rect, repeat, shape, turn } from '../svg.mjs';
 
 export default group(
   backdrop('#141c40', '#3c5488', '#20304c'),
@@ -13,7 +13,7 @@ export default group(
     1,
     shape('M-20 0H470Q530 0 540 80L544 220H-20Z', down('#c4d4e4', '#687ca0')),
     rect(0, 140, 543, 22, '#28a890'),
-    times(
+    repeat(
       4,
       (i) =>
         rect(14 + i * 112, 36, 92, 84, down('#fff4c8', '#f8c878'), 9) +
@@ -31,12 +31,12 @@ export default group(
   rect(0, 486, 960, 16, '#d8b040'),
   blur(
     9,
-    times(4, (i) => rect(20 + i * 112, 510, 80, 170, down('#ffd88890', '#ffd88800'))),
+    repeat(4, (i) => rect(20 + i * 112, 510, 80, 170, down('#ffd88890', '#ffd88800'))),
   ),
   rain(260),
   ripples(520, 20),
   shape('M0 0H960V96L0 60Z', '#0e122c'),
-  times(
+  repeat(
     2,
     (i) =>
       glow(280 + i * 400, 92 + i * 14, 240, '#d8f0ff', 0.6, 130) +
@@ -50,7 +50,7 @@ export default group(
     520,
     1,
     shadow(120, 112, 170, 16),
-    times(3, (i) => rect(0, -30 + i * 24, 250, 18, '#a06c50', 4)),
+    repeat(3, (i) => rect(0, -30 + i * 24, 250, 18, '#a06c50', 4)),
     rect(-10, 50, 270, 18, '#c08860', 4),
     line('M20 68v44M230 68v44', '#10142c', 10),
     rect(140, -4, 76, 54, '#fff0f0', 3),

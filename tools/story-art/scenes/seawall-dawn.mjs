@@ -10,8 +10,8 @@ import {
   line,
   oval,
   rect,
+  repeat,
   shape,
-  times,
   turn,
 } from '../svg.mjs';
 
@@ -26,7 +26,7 @@ export default group(
   shape('M0 420V372Q80 340 150 384T290 420Z', '#a8709c'),
   rect(0, 418, 960, 302, down('#f0a078', '#6c5c98', '#283868')),
   glitter(480, 420, 170, '#fff0b8'),
-  times(60, (_, random) =>
+  repeat(60, (_, random) =>
     oval(random(0, 960), random(430, 590), random(14, 50), 1.2, '#ffd0b048'),
   ),
   shape('M690 470L730 446H960V478Z', '#483864'),
@@ -48,7 +48,7 @@ export default group(
     shape('M-36 0H40L28 12H-28ZM-14 0V-16H10V0Z', '#50386c'),
     line('M18 0V-34', '#50386c'),
   ),
-  times(6, (i) => {
+  repeat(6, (i) => {
     const x = [290, 356, 420, 540, 606, 672][i];
     return at(
       x,
@@ -63,10 +63,10 @@ export default group(
   }),
   rect(0, 582, 960, 138, down('#584068', '#241c40')),
   rect(0, 580, 960, 6, '#ffb880'),
-  times(7, (i) => rect(60 + i * 150, 588, 2, 132, '#1c143460')),
-  times(3, (i) => rect(462 + i * 15, 562, 11, 19, '#2c2048', 2)),
+  repeat(7, (i) => rect(60 + i * 150, 588, 2, 132, '#1c143460')),
+  repeat(3, (i) => rect(462 + i * 15, 562, 11, 19, '#2c2048', 2)),
   bothSides(
-    times(26, (_, random) =>
+    repeat(26, (_, random) =>
       line(
         `M${random(0, 170)} 724q${random(-8, 8)}-50 ${random(-30, 40)} ${random(-120, -50)}`,
         '#14102c',

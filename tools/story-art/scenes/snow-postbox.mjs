@@ -1,7 +1,7 @@
 import { envelope } from '../props/belongings.mjs';
 import { glow, shadow } from '../props/lights.mjs';
 import { backdrop, fir } from '../props/outdoors.mjs';
-import { across, at, blur, disc, down, group, line, oval, rect, shape, times } from '../svg.mjs';
+import { across, at, blur, disc, down, group, line, oval, rect, repeat, shape } from '../svg.mjs';
 
 export default group(
   backdrop('#6c80c4', '#d8c0dc', '#ffe0d0', '#fff'),
@@ -10,15 +10,15 @@ export default group(
     'M430 110L400 210L450 250L420 340L620 290ZM150 170L140 260L260 260ZM770 190L760 290L960 320Z',
     '#8890cc60',
   ),
-  times(26, (i, random) => fir(i * 38, random(420, 445), random(0.7, 1.2), '#7080b0', '#dce0f8')),
+  repeat(26, (i, random) => fir(i * 38, random(420, 445), random(0.7, 1.2), '#7080b0', '#dce0f8')),
   shape('M0 440Q480 410 960 440V720H0Z', down('#f4f0ff', '#b0bce8')),
-  times(3, (i) =>
+  repeat(3, (i) =>
     at(
       370 - i * 140,
       450 + i * 36,
       0.5 + i * 0.35,
       rect(-80, -100, 160, 100, '#584050'),
-      times(8, (n) => rect(-78 + n * 20, -100, 2, 100, '#00000028')),
+      repeat(8, (n) => rect(-78 + n * 20, -100, 2, 100, '#00000028')),
       shape(
         'M-108-90Q-112-110-92-118L-56-166H56L92-118Q112-110 108-90Q0-78-108-90',
         down('#fff', '#d0d4f4'),
@@ -30,7 +30,7 @@ export default group(
       oval(0, 2, 110, 12, '#e8e8fc'),
     ),
   ),
-  times(12, (i) =>
+  repeat(12, (i) =>
     oval(
       400 + Math.sin(i / 3) * 60 + (i % 2) * (12 + i * 2),
       470 + i * i * 1.9,
@@ -63,9 +63,9 @@ export default group(
     envelope(4, -204, 0.42, -10, '#88b4ec'),
     oval(0, 2, 90, 14, '#dce0f8'),
   ),
-  times(130, (_, random) => disc(random(0, 960), random(0, 720), random(1, 3.4), '#ffffffd8')),
+  repeat(130, (_, random) => disc(random(0, 960), random(0, 720), random(1, 3.4), '#ffffffd8')),
   blur(
     3,
-    times(14, (_, random) => disc(random(0, 960), random(0, 720), 8, '#ffffffb0')),
+    repeat(14, (_, random) => disc(random(0, 960), random(0, 720), 8, '#ffffffb0')),
   ),
 );

@@ -1,12 +1,12 @@
 import { COLOURS, beam, bokeh, glow, sparkle } from '../props/lights.mjs';
 import { backdrop } from '../props/outdoors.mjs';
 import { curtain, floor } from '../props/rooms.mjs';
-import { at, disc, group, line, oval, rect, shape, times } from '../svg.mjs';
+import { at, disc, group, line, oval, rect, repeat, shape } from '../svg.mjs';
 
 export default group(
   backdrop('#0e0c28', '#30206a', '#140e30'),
   glow(560, 360, 460, '#8c50ff', 0.6),
-  times(330, (i, random) => {
+  repeat(330, (i, random) => {
     const y = random(220, 480);
     return at(random(180, 860), y, (y - 130) / 300, rect(0, 0, 3.5, 12, COLOURS[i % 15], 2));
   }),
@@ -18,8 +18,8 @@ export default group(
   beam('M740 60L400 590H660L760 60Z', '#70c8ff', 0.55),
   glow(545, 570, 230, '#fff0d8', 1, 60),
   line('M0 18H960M0 48H960', '#484070', 5),
-  times(24, (i) => line(`M${i * 40} 18l20 30l20-30`, '#484070', 3)),
-  times(
+  repeat(24, (i) => line(`M${i * 40} 18l20 30l20-30`, '#484070', 3)),
+  repeat(
     3,
     (i) =>
       rect(288 + i * 220, 44, 44, 32, '#14102c', 8) +
@@ -29,7 +29,7 @@ export default group(
   line('M545 570V372M515 578l30-10l30 10', '#181028', 5),
   line('M536 376l22-14', '#181028', 10),
   disc(562, 359, 9, '#e4dcf4'),
-  times(30, (_, random) => sparkle(random(380, 720), random(140, 520), random(2, 6), '#fff0c8')),
+  repeat(30, (_, random) => sparkle(random(380, 720), random(140, 520), random(2, 6), '#fff0c8')),
   curtain(130, 150, 590, '#300c2c', '#8c2050'),
   curtain(-20, 190, 720, '#0c0618', '#380f30'),
   curtain(830, 160, 680, '#0c0618', '#40123a'),

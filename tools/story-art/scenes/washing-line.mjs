@@ -2,7 +2,7 @@ import { shirt } from '../props/belongings.mjs';
 import { COLOURS, glow, shadow, sparkle } from '../props/lights.mjs';
 import { backdrop, cloud, gulls, railing, skyline } from '../props/outdoors.mjs';
 import { floor, plant } from '../props/rooms.mjs';
-import { across, at, disc, down, group, line, oval, rect, shape, times, turn } from '../svg.mjs';
+import { across, at, disc, down, group, line, oval, rect, repeat, shape, turn } from '../svg.mjs';
 
 export default group(
   backdrop('#68a4e8', '#c0d4f8', '#ffe0c4', '#ffd0a0'),
@@ -17,7 +17,7 @@ export default group(
   railing(490, 582, '#7c74a4'),
   line('M30 660V170M930 660V170M4 186H56M904 186H956', '#585078', 9),
   line('M30 186Q480 300 930 186', '#585078', 3),
-  times(6, (i) => {
+  repeat(6, (i) => {
     const x = 118 + i * 128;
     const y = 243 - ((x - 480) / 450) ** 2 * 57;
     return (
@@ -50,8 +50,8 @@ export default group(
     oval(-16, -76, 50, 18, '#fff'),
     oval(34, -76, 36, 13, '#ffc4dc'),
     shape('M-80-70H80L64 0H-64Z', '#d09858'),
-    times(4, (i) => line(`M${-76 + i * 4} ${-58 + i * 15}H${76 - i * 4}`, '#9c6838', 3)),
+    repeat(4, (i) => line(`M${-76 + i * 4} ${-58 + i * 15}H${76 - i * 4}`, '#9c6838', 3)),
     rect(-86, -76, 172, 12, '#e8b878', 6),
   ),
-  times(10, (_, random) => sparkle(random(80, 900), random(380, 480), random(4, 9))),
+  repeat(10, (_, random) => sparkle(random(80, 900), random(380, 480), random(4, 9))),
 );

@@ -8,7 +8,19 @@ import {
   ripples,
   skyline,
 } from '../props/outdoors.mjs';
-import { at, blur, bothSides, disc, down, group, line, rect, shape, times, turn } from '../svg.mjs';
+import {
+  at,
+  blur,
+  bothSides,
+  disc,
+  down,
+  group,
+  line,
+  rect,
+  repeat,
+  shape,
+  turn,
+} from '../svg.mjs';
 
 export default group(
   backdrop('#181c48', '#585c9c', '#303060'),
@@ -25,7 +37,7 @@ export default group(
   ),
   glow(480, 440, 290, '#ffd060', 0.75),
   glow(480, 580, 300, '#ffd878', 0.7, 70),
-  times(6, (i) => {
+  repeat(6, (i) => {
     const x = [300, 376, 455, 508, 588, 664][i];
     const y = [570, 600, 574, 576, 602, 568][i];
     return (
