@@ -1,10 +1,8 @@
 // Makes each phone's release bundle and compiles it to Hermes bytecode. It needs no SDK.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, rmSync, statSync } from 'node:fs';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { inProject } from './project.mjs';
 
-const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const OUTPUT = 'dist/native';
 const MAX_KILOBYTES = 4500;
 /** @type {Record<string, string>} */
@@ -16,10 +14,10 @@ const HERMESC = {
 
 /** @type {(command: string, args: string[]) => unknown} */
 const run = (command, args) =>
-  execFileSync(command, args, { cwd: ROOT, stdio: ['ignore', 'ignore', 'inherit'] });
+  execFileSync(command, args, { cwd: inProject(''), stdio: ['ignore', 'ignore', 'inherit'] });
 
-rmSync(path.join(ROOT, OUTPUT), { recursive: true, force: true });
-mkdirSync(path.join(ROOT, OUTPUT), { recursive: true });
+rmSync(inProject(OUTPUT), { recursive: true, force: true });
+mkdirSync(inProject(OUTPUT), { recursive: true });
 
 for (const platform of ['ios', 'android']) {
   const script = `${OUTPUT}/${platform}.js`;
@@ -36,7 +34,7 @@ for (const platform of ['ios', 'android']) {
     `--assets-dest=${OUTPUT}/${platform}`,
   ]);
   // With a source map asked for, as in the phone builds, debug data stays out of the bytecode.
-  run(path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC[process.platform]), [
+  run(inProject(`node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`), [
     '-emit-binary',
     '-O',
     '-w',
@@ -44,7 +42,7 @@ for (const platform of ['ios', 'android']) {
     `-out=${bytecode}`,
     script,
   ]);
-  const kilobytes = Math.round(statSync(path.join(ROOT, bytecode)).size / 1000);
+  const kilobytes = Math.round(statSync(inProject(bytecode)).size / 1000);
   console.log(`${bytecode}  ${kilobytes} kB`);
   if (kilobytes > MAX_KILOBYTES) throw new Error(`${bytecode} is over ${MAX_KILOBYTES} kB.`);
 }

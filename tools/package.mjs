@@ -1,12 +1,9 @@
 // Builds what the package ships: the editors' command in dist/cli and, unless `--cli` is given,
 // the app that it previews in dist/app.
 import { chmod, readFile, writeFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { repairGlobalGitInstall } from './globalInstall.mjs';
-
-/** @param {string} relative */
-const inProject = (relative) => fileURLToPath(new URL(`../${relative}`, import.meta.url));
+import { inProject } from './project.mjs';
 
 /** The command shares the app's modules, whose imports Node alone can't resolve. */
 async function buildCommand() {
@@ -39,23 +36,20 @@ async function buildCommand() {
   await chmod(entry, 0o755);
 }
 
-async function buildApp() {
-  const { build } = await import('vite');
+async function buildPreviewedApp() {
+  const { buildApp } = await import('./buildApp.mjs');
   // A preview shows the editor's folder, never the live bucket.
   delete process.env.CONTENT_URL;
-  await build({
-    configFile: inProject('web/vite.config.mjs'),
-    logLevel: 'error',
-    build: { outDir: inProject('dist/app') },
-  });
+  await buildApp(inProject('dist/app'));
 }
 
 const { values: options } = parseArgs({ options: { cli: { type: 'boolean' } } });
 
 // npm runs `prepare` after `npm ci` too, where nothing is being packed.
 if (process.env.npm_command !== 'ci') {
+  // Vite is imported only after this, since a fresh clone lacks it.
   await import('./install.mjs');
   await buildCommand();
-  if (!options.cli) await buildApp();
+  if (!options.cli) await buildPreviewedApp();
   repairGlobalGitInstall();
 }

@@ -1,13 +1,10 @@
 // `npm start [-- CONTENT]`: builds the app and serves it with the demo agency or other content.
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { build } from 'vite';
+import { buildApp } from './buildApp.mjs';
 import { openBucket } from './content/bucket.mjs';
 import { DEMO_FOLDER } from './content/demoManifest.mjs';
 import { choosePort, serveOnPort } from './content/port.mjs';
-
-/** @param {string} relative */
-const inProject = (relative) => fileURLToPath(new URL(`../${relative}`, import.meta.url));
+import { inProject } from './project.mjs';
 
 async function start() {
   // npm runs scripts in the project's root, and says in INIT_CWD where the command was typed.
@@ -18,12 +15,7 @@ async function start() {
   // Each port has its own build, so that starting one server never empties another's.
   const appFolder = inProject(`dist/served/${port}`);
   console.log('Building the app…');
-  await build({
-    configFile: inProject('web/vite.config.mjs'),
-    build: { outDir: appFolder },
-    logLevel: 'error',
-  });
-
+  await buildApp(appFolder);
   await serveOnPort({ bucket, appFolder, port });
 }
 

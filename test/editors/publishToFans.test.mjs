@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { build } from 'vite';
+import { buildApp } from '../../tools/buildApp.mjs';
 import { startServer } from '../../tools/content/server.mjs';
 import { alarmTheDeadline, onboard, press, see } from '../browser/fan.mjs';
 import { eventually, jumpTo, notifications, offlineReady, setUp } from '../browser/harness.mjs';
@@ -13,11 +13,7 @@ import { BUCKET, startS3, withoutS3 } from './s3.mjs';
 async function deployApp(t, manifestUrl) {
   const appFolder = path.resolve('dist/on-s3');
   process.env.CONTENT_URL = manifestUrl;
-  await build({
-    configFile: 'web/vite.config.mjs',
-    build: { outDir: appFolder },
-    logLevel: 'error',
-  });
+  await buildApp(appFolder);
   const bucket = () => Promise.reject(new Error('This origin has no content.'));
   const { server, url } = await startServer({ bucket, appFolder, port: 0 });
   t.after(() => server.close().closeAllConnections());

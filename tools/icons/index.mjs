@@ -1,6 +1,7 @@
-// Writes every app icon from art.mjs. CHROMIUM names a browser to use instead of Playwright's.
+// Writes every app icon from art.mjs.
 import { writeFile } from 'node:fs/promises';
-import { chromium } from 'playwright-core';
+import { launchChromium } from '../chromium.mjs';
+import { inProject } from '../project.mjs';
 import { BACKGROUND, FOREGROUND, VISIBLE_AREA, WHOLE_GRID, silhouette } from './art.mjs';
 
 const ANDROID = 'android/app/src/main/res';
@@ -20,12 +21,9 @@ const tile = (cornerRadius) =>
   );
 
 /** @type {(path: string, content: string | Buffer) => Promise<void>} */
-const save = (path, content) => writeFile(new URL(`../../${path}`, import.meta.url), content);
+const save = (path, content) => writeFile(inProject(path), content);
 
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM,
-  args: ['--disable-background-networking', '--disable-component-update'],
-});
+const browser = await launchChromium();
 const page = await browser.newPage();
 
 /** @type {(path: string, pixels: number, drawing: string) => Promise<void>} */

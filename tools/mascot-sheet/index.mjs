@@ -1,14 +1,11 @@
-import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { chromium } from 'playwright-core';
 import { build, preview } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
+import { launchChromium } from '../chromium.mjs';
 import { SHEETS } from './sheets.mjs';
 
-const SYSTEM_CHROMIUM = '/usr/bin/chromium';
 const [folder, ...asked] = process.argv.slice(2);
 
 if (!folder || asked.some((name) => !(name in SHEETS))) {
@@ -21,21 +18,13 @@ const outDir = await mkdtemp(join(tmpdir(), 'mascot-sheet-'));
 /** @type {import('vite').InlineConfig} */
 const site = {
   configFile: false,
-  root: fileURLToPath(new URL('.', import.meta.url)),
+  root: import.meta.dirname,
   logLevel: 'error',
   build: { outDir },
 };
 await build({ ...site, plugins: [rnw()] });
 const server = await preview({ ...site, preview: { host: '127.0.0.1', port: 0 } });
-const browser = await chromium.launch({
-  executablePath: existsSync(SYSTEM_CHROMIUM) ? SYSTEM_CHROMIUM : undefined,
-  args: [
-    '--use-angle=swiftshader',
-    '--enable-unsafe-swiftshader',
-    '--disable-background-networking',
-    '--disable-component-update',
-  ],
-});
+const browser = await launchChromium();
 
 try {
   const page = await browser.newPage({ viewport: { width: 2000, height: 1200 } });

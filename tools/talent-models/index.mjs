@@ -1,13 +1,12 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { DEMO_FOLDER } from '../content/demoManifest.mjs';
 import { CAST, STAGE_OUTFITS } from './cast.mjs';
 import { figure } from './figure.mjs';
 import { toGlb } from './glb.mjs';
 
-const CONTENT = fileURLToPath(new URL('../../content', import.meta.url));
-const folder = process.argv[2] ?? path.join(CONTENT, 'models');
-const { talents } = JSON.parse(await readFile(path.join(CONTENT, 'manifest.json'), 'utf8'));
+const folder = process.argv[2] ?? path.join(DEMO_FOLDER, 'models');
+const { talents } = JSON.parse(await readFile(path.join(DEMO_FOLDER, 'manifest.json'), 'utf8'));
 
 await mkdir(folder, { recursive: true });
 for (const { id, name, unitId, colorHex } of talents) {

@@ -1,9 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { launchChromium } from '../chromium.mjs';
+import { inProject } from '../project.mjs';
 
-const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 const VIEWS = { front: 0, 'three-quarter': 40, back: 165 };
 const folder = process.argv[2];
 
@@ -12,7 +11,7 @@ if (!folder) {
   process.exit(2);
 }
 
-const files = await readdir(path.join(ROOT, 'content/models'));
+const files = await readdir(inProject('content/models'));
 const browser = await launchChromium();
 try {
   const page = await browser.newPage({
@@ -22,7 +21,7 @@ try {
   page.on('pageerror', (error) => console.error(error));
   // Every request is answered from the repository, so no server is needed.
   await page.route('**/*', (route) =>
-    route.fulfill({ path: path.join(ROOT, new URL(route.request().url()).pathname) }),
+    route.fulfill({ path: inProject(new URL(route.request().url()).pathname) }),
   );
   for (const [view, turn] of Object.entries(VIEWS)) {
     const query = new URLSearchParams([

@@ -1,0 +1,4 @@
+import path from 'node:path';
+
+/** @param {string} relative */
+export const inProject = (relative) => path.join(import.meta.dirname, '..', relative);
