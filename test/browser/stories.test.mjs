@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { LOGIN_PAGE, NOTE, STORIES, png, storyOfLength } from '../support/sampleStories.mjs';
 import { audit } from './audit.mjs';
 import { button, onboard, press, see } from './fan.mjs';
-import { eventually, offlineReady, setUp } from './harness.mjs';
+import { eventually, offlineReady, setUp, touchDrag } from './harness.mjs';
 
 async function openList(t, { stories = STORIES, talent, ...options } = {}) {
   const app = await setUp(t, options);
@@ -40,17 +40,6 @@ const cachedCount = (page) =>
 const inView = (page, text) =>
   eventually(async () => Math.abs((await page.getByText(text).boundingBox()).x - 34) < 2, true);
 
-async function swipe(page, [x, y], [toX, toY]) {
-  const devtools = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
-    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await touch('touchStart', { x, y });
-  for (let step = 1; step <= 10; step++) {
-    await touch('touchMove', { x: x + ((toX - x) * step) / 10, y: y + ((toY - y) * step) / 10 });
-  }
-  await touch('touchEnd');
-}
-
 test('check 11: offline after one sync, a story is read by swipe, key and button', async (t) => {
   const { page, context, url, stop, downloads } = await openList(t, { hasTouch: true });
   await context.addCookies([{ name: 'visitor', value: '1', url: `${url}/content/` }]);
@@ -69,15 +58,15 @@ test('check 11: offline after one sync, a story is read by swipe, key and button
 
   await open(page, 'Rooftop picnic');
   await eventually(() => pictureWidth(page), 1);
-  await swipe(page, [340, 660], [50, 660]);
+  await touchDrag(page, { x: 340, y: 660 }, { x: 50, y: 660 });
   await inView(page, 'I brought forty sandwiches.');
-  await swipe(page, [50, 250], [340, 250]);
+  await touchDrag(page, { x: 50, y: 250 }, { x: 340, y: 250 });
   await inView(page, 'Noon, on the roof.');
   await press(page, 'Next page');
   await page.keyboard.press('ArrowRight');
   await inView(page, 'There are two of us.');
   await see(page, 'Picture unavailable');
-  await swipe(page, [340, 250], [50, 250]);
+  await touchDrag(page, { x: 340, y: 250 }, { x: 50, y: 250 });
   await see(page, 'Page 4 of 4');
   await press(page, 'Next story');
   await see(page, 'Gone to look at the moon.');
@@ -139,7 +128,7 @@ for (const [talent, colorScheme] of [
     await audit(page);
     const top = async () => (await page.getByText('On and on.').boundingBox()).y;
     const before = await top();
-    await swipe(page, [160, 440], [160, 240]);
+    await touchDrag(page, { x: 160, y: 440 }, { x: 160, y: 240 });
     await eventually(async () => (await top()) < before - 100, true);
     await press(page, 'Next page');
     await eventually(() => pictureWidth(page), 1);
