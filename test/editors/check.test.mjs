@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { DEADLINE, NEWS, TALENTS, sampleManifest } from '../support/sampleManifest.mjs';
 import { PARADE } from '../support/sampleSongs.mjs';
 import { LOGIN_PAGE, NOTE, png } from '../support/sampleStories.mjs';
-import { folderWith, run } from './folder.mjs';
+import { run } from './command.mjs';
+import { folderWith } from './folder.mjs';
 
 const check = async (t, changes, files) =>
   run('check', await folderWith(t, sampleManifest(changes), files));

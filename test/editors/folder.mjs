@@ -1,22 +1,27 @@
-import { execFile } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-export const COMMAND = 'dist/cli/index.mjs';
-
-/** A content folder for the length of one test. */
-export async function folderWith(t, manifest, files) {
-  const folder = await mkdtemp(path.join(tmpdir(), 'idol-fan-'));
+/** An empty folder for the length of one test. */
+export async function tempFolder(t) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'idol-editor-'));
   t.after(() => rm(folder, { recursive: true }));
-  const all = { 'manifest.json': JSON.stringify(manifest, null, 2), ...files };
-  for (const [name, body] of Object.entries(all)) await writeFile(path.join(folder, name), body);
   return folder;
 }
 
-export const run = (...words) =>
-  new Promise((resolve) => {
-    execFile(process.execPath, [COMMAND, ...words], (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, output: stdout + stderr }),
-    );
-  });
+/** A `manifest.json` among `files` takes the place of `manifest`. */
+export async function writeFolder(folder, manifest, files) {
+  const all = { 'manifest.json': JSON.stringify(manifest), ...files };
+  for (const [name, body] of Object.entries(all)) {
+    await mkdir(path.dirname(path.join(folder, name)), { recursive: true });
+    await writeFile(path.join(folder, name), body);
+  }
+}
+
+/** A content folder as an editor lays it out. It is one level down, so `files` may name `../`. */
+export async function folderWith(t, manifest, files) {
+  const folder = path.join(await tempFolder(t), 'content');
+  const indented = JSON.stringify(manifest, null, 2);
+  await writeFolder(folder, manifest, { 'manifest.json': indented, ...files });
+  return folder;
+}

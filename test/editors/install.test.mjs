@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { execFile, spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, readdir, rm, symlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp, mkdir, readdir, symlink } from 'node:fs/promises';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import omitBy from 'lodash/omitBy.js';
 import { onboard } from '../browser/fan.mjs';
 import { setUp } from '../browser/harness.mjs';
+import { ADDRESS, watch } from './command.mjs';
+import { tempFolder } from './folder.mjs';
 import { awsSettings, freePorts } from './s3.mjs';
 
 const env = {
@@ -25,8 +25,7 @@ const run = async (cwd, file, ...words) =>
 
 /** The project's files with nothing built, beside an empty place to install to. */
 async function freshCopy(t) {
-  const folder = await mkdtemp(path.join(tmpdir(), 'idol-install-'));
-  t.after(() => rm(folder, { recursive: true }));
+  const folder = await tempFolder(t);
   const source = path.join(folder, 'source');
   const prefix = path.join(folder, 'installed');
   const files = await run(
@@ -41,14 +40,6 @@ async function freshCopy(t) {
   for (const file of files.split('\0').filter(existsSync)) await cp(file, path.join(source, file));
   await mkdir(prefix);
   return { source, prefix };
-}
-
-async function addressOf(server) {
-  for await (const line of createInterface(server.stdout)) {
-    const address = /http:\/\/127\.0\.0\.1:\d+/.exec(line);
-    if (address) return address[0];
-  }
-  throw new Error('The command ended without an address.');
 }
 
 async function assertInstalls(t, prefix, from) {
@@ -67,13 +58,9 @@ async function assertInstalls(t, prefix, from) {
     { code: 1, stderr: /reach|connect/i },
   );
 
-  const server = spawn(command, {
-    cwd: prefix,
-    env: { ...env, PORT: '0' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const server = spawn(command, { cwd: prefix, env: { ...env, PORT: '0' } });
   t.after(() => server.kill());
-  const { page } = await setUp(t, { baseURL: await addressOf(server) });
+  const { page } = await setUp(t, { baseURL: await watch(server).prints(ADDRESS) });
   await page.goto('/');
   await onboard(page);
   await page.getByTestId('mascot-3d').locator('canvas').waitFor();

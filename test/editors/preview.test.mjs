@@ -1,34 +1,28 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { launchChromium } from '../../tools/chromium.mjs';
 import { onboard, press, see } from '../browser/fan.mjs';
 import { DEADLINE, TALENTS, sampleManifest } from '../support/sampleManifest.mjs';
 import { NOTE, png } from '../support/sampleStories.mjs';
-import { COMMAND, folderWith } from './folder.mjs';
+import { ADDRESS, startCommand } from './command.mjs';
+import { folderWith } from './folder.mjs';
 
 async function preview(t, folder) {
-  const child = spawn(process.execPath, [COMMAND, 'preview', folder], {
-    env: { ...process.env, PORT: '0' },
-  });
-  t.after(() => child.kill());
-  let output = '';
-  const url = await new Promise((resolve, reject) => {
-    child.on('exit', () => reject(new Error(output)));
-    child.stdout.on('data', (text) => {
-      const [address] = /http:\S+/.exec((output += text)) ?? [];
-      if (address) resolve(address);
-    });
-  });
-  return { url, output: () => output };
+  const { child, done, prints } = startCommand(['preview', folder], { ...process.env, PORT: '0' });
+  async function stop() {
+    child.kill();
+    return (await done).output;
+  }
+  t.after(stop);
+  return { url: await prints(ADDRESS), stop };
 }
 
 const STORY = { ...NOTE, publishedAt: '2020-01-05', original: true };
 
 test('edits show on reload, with no change of version', async (t) => {
   const folder = await folderWith(t, sampleManifest({ stories: [STORY] }));
-  const { url, output } = await preview(t, folder);
+  const { url, stop } = await preview(t, folder);
   const browser = await launchChromium();
   t.after(() => browser.close());
   const page = await browser.newPage();
@@ -45,7 +39,7 @@ test('edits show on reload, with no change of version', async (t) => {
   await save('{"units": [],}');
   await page.goto(`${url}settings`);
   await see(page, 'not valid JSON');
-  assert.match(output(), /a trailing comma/);
+  assert.match(await stop(), /a trailing comma/);
 });
 
 test('a manifest as editors save it gives fans what a clean one does', async (t) => {

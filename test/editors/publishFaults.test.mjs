@@ -62,7 +62,7 @@ describe(
           );
           runs.push(start(edited, { flags: [] }));
         }
-        await Promise.all(runs.map((run) => run.asked));
+        await Promise.all(runs.map((run) => run.prints(/\[y\/N\]/)));
         for (const run of runs) run.child.stdin.end('y\n');
         const results = await Promise.all(runs.map((run) => run.done));
         const codes = results.map(({ code }) => code);

@@ -1,37 +1,14 @@
 // An editor at a terminal, with a folder of their own and a part of the bucket.
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer, request as forward } from 'node:http';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { startCommand } from './command.mjs';
+import { folderWith } from './folder.mjs';
 import { BUCKET, awsSettings } from './s3.mjs';
 
-export const COMMAND = path.resolve('dist/cli/index.mjs');
-
-/** Starts the built command. `done` gives its exit code and all that it printed. */
-export function startCommand(words, env, nodeOptions = []) {
-  const child = spawn(process.execPath, [...nodeOptions, COMMAND, ...words], { env });
-  let output = '';
-  const heard = new EventTarget();
-  for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding('utf8').on('data', (more) => {
-      output += more;
-      if (output.includes('[y/N]')) heard.dispatchEvent(new Event('question'));
-    });
-  }
-  const done = once(child, 'close').then(([code]) => ({ code, output }));
-  return { child, done, asked: Promise.race([once(heard, 'question'), done]) };
-}
-
-export async function writeFolder(folder, manifest, files = {}) {
-  const all = { ...files, 'manifest.json': JSON.stringify(manifest) };
-  for (const [name, body] of Object.entries(all)) {
-    await mkdir(path.dirname(path.join(folder, name)), { recursive: true });
-    await writeFile(path.join(folder, name), body);
-  }
-}
+// The benchmark takes these from here, with `openLine`.
+export { startCommand };
+export { writeFolder } from './folder.mjs';
 
 /** The network between editors and the bucket. It lists writes, and `mayPass` can hold or cut one. */
 export async function openLine(endpoint) {
@@ -56,10 +33,8 @@ export async function openLine(endpoint) {
 
 export async function setUpEditor(t, s3) {
   const prefix = randomUUID();
-  const home = await mkdtemp(path.join(tmpdir(), 'idol-editor-'));
   const line = await openLine(s3.endpoint);
   t.after(line.close);
-  t.after(() => rm(home, { recursive: true }));
   const manifestUrl = `${s3.endpoint}/${BUCKET}/${prefix}/content/manifest.json`;
 
   function start(folder, { flags = ['--yes'], env, bucket = BUCKET } = {}) {
@@ -73,11 +48,7 @@ export async function setUpEditor(t, s3) {
     line,
     manifestUrl,
     start,
-    async folder(manifest, files) {
-      const folder = await mkdtemp(path.join(home, 'content-'));
-      await writeFolder(folder, manifest, files);
-      return folder;
-    },
+    folder: (manifest, files) => folderWith(t, manifest, files),
     /** Runs to the end. `writes` are the keys that this run sent, in order. */
     async publish(folder, { answer, ...options } = {}) {
       const before = line.writes.length;
