@@ -11,7 +11,7 @@ import {
   illustrated,
 } from './illustrated.mjs';
 import { setUpEditor } from './publishing.mjs';
-import { KEYS, freePorts, startS3, withoutS3 } from './s3.mjs';
+import { BUCKET, KEYS, freePorts, startS3, withoutS3 } from './s3.mjs';
 
 const REDRAWN = { ...FILES, 'images/stage wings.jpg': KITTEN, 'images/soda.jpg': UMBRELLA };
 
@@ -71,6 +71,17 @@ describe(
         assert.equal((await live()).officialEntries[0].date, dates[codes.indexOf(0)]);
       });
     }
+
+    test('a live manifest that is wrongly labelled as gzip is replaced', async (t) => {
+      const { publish, first, manifestUrl, live, before } = await afterFirstPublish(t, s3);
+      const Key = manifestUrl.split(`/${BUCKET}/`)[1];
+      const Body = JSON.stringify(before);
+      await s3.client.putObject({ Bucket: BUCKET, Key, Body, ContentEncoding: 'gzip' });
+      const { code, output } = await publish(first);
+      assert.equal(code, 0, output);
+      assert.match(output, /unreadable, and will be replaced/);
+      assert.deepEqual((await live()).officialEntries, before.officialEntries);
+    });
 
     test('bad credentials, a missing bucket and a dead endpoint are explained, with no secret', async (t) => {
       const { folder, publish, keys } = await setUpEditor(t, s3);

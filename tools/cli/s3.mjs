@@ -40,6 +40,15 @@ function hasOwnEndpoint() {
   return Boolean(endpoint);
 }
 
+/** @param {Buffer} bytes Wrongly labelled as gzip, they are as unreadable as an empty manifest. */
+function unzipped(bytes) {
+  try {
+    return gunzipSync(bytes);
+  } catch {
+    return '';
+  }
+}
+
 /** @param {string} address */
 export async function openS3(address) {
   const [, Bucket, prefix = ''] = /^s3:\/\/([a-z\d][a-z\d.-]+)(?:\/(.*))?$/.exec(address) ?? [];
@@ -75,7 +84,7 @@ export async function openS3(address) {
         const reply = await client.send(new GetObjectCommand({ Bucket, Key: root + MANIFEST }));
         const bytes = Buffer.from((await reply.Body?.transformToByteArray()) ?? []);
         const isZipped = reply.ContentEncoding === 'gzip';
-        return { text: String(isZipped ? gunzipSync(bytes) : bytes), etag: reply.ETag };
+        return { text: String(isZipped ? unzipped(bytes) : bytes), etag: reply.ETag };
       } catch (error) {
         return Object(error).name === 'NoSuchKey' ? null : fail(error);
       }
