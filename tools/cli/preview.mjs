@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { MANIFEST, locateContent, openBucket } from '../content/bucket.mjs';
@@ -49,6 +50,7 @@ async function openPreview(location) {
 
 /** @param {string} [location] */
 export async function preview(location) {
+  if (!existsSync(APP_FOLDER)) throw new Error('The app is not built. Run: npm run build:package');
   const place = location && (await locateContent(location)).manifest;
   const port = choosePort(place ?? DEMO_FOLDER, 'preview');
   const bucket = await (location ? openPreview(location) : openBucket(DEMO_FOLDER));

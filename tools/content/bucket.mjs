@@ -12,7 +12,7 @@ export async function locateContent(location) {
     throw new Error(`There is no such folder or file: ${location}`);
   });
   const folder = await realpath(found.isDirectory() ? location : path.dirname(location));
-  const manifest = found.isDirectory() ? path.join(folder, MANIFEST) : location;
+  const manifest = path.join(folder, found.isDirectory() ? MANIFEST : path.basename(location));
   await stat(manifest).catch(() => {
     throw new Error(`${location} has no ${MANIFEST}. Name the manifest file itself.`);
   });
