@@ -39,7 +39,7 @@ export const launchChunks = () => ({
               { name: 'services', tags: ['$initial'], priority: 4 },
               { name: 'renderer', test: /react-native-web.dist.exports.AppRegistry/, priority: 3 },
               { name: 'navigation', test: /@react-navigation.(core|routers)/, priority: 2 },
-              { name: 'native-web', test: /react-native-web.dist.index/, priority: 1 },
+              { name: 'native-web', test: /react-native-web.dist.exports.Animated/, priority: 1 },
               { name: 'screens', test: /web[\\/]mount\.js$/ },
             ],
           },

@@ -6,6 +6,8 @@ const CAROUSEL_SOURCE = fileURLToPath(
   new URL('../node_modules/react-native-reanimated-carousel/src/index.tsx', import.meta.url),
 );
 
+const SVG = fileURLToPath(new URL('svg.js', import.meta.url));
+
 /** Vite runs no Babel, and without this step every Reanimated animation and drag does nothing. */
 const worklets = {
   name: 'worklets',
@@ -27,5 +29,26 @@ const worklets = {
   },
 };
 
+/**
+ * Gesture Handler `require`s the motion libraries. The bundler would then wrap them, and all of
+ * react-native-web under them, in lazy initialisers, and drop none of their unused code.
+ */
+const staticMotionImports = {
+  name: 'static-motion-imports',
+  enforce: 'pre',
+  transform: {
+    filter: { id: /react-native-gesture-handler.*reanimatedWrapper\.js$/ },
+    handler: (code) =>
+      `import * as worklets from 'react-native-worklets';
+      import * as reanimated from 'react-native-reanimated';
+      ${code.replace(/require\('react-native-(worklets|reanimated)'\)/g, '$1')}`,
+  },
+};
+
+const plainSvg = {
+  name: 'plain-svg',
+  config: () => ({ resolve: { alias: [{ find: /^react-native-svg$/, replacement: SVG }] } }),
+};
+
 /** What Vite needs to build React Native code for a browser. */
-export const reactNativePlugins = () => [rnw(), worklets];
+export const reactNativePlugins = () => [staticMotionImports, rnw(), worklets, plainSvg];
