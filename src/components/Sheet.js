@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../hooks/useEntrance';
 import { useTheme } from '../hooks/useTheme';
 import { Button } from './Button';
+import { LiveText } from './LiveText';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
 import { layout, radius, space } from './tokens';
 
 /**
@@ -38,9 +38,9 @@ export function Sheet({ label, onClose, tall, children }) {
 export function SheetHeader({ title, onClose, actions }) {
   return (
     <View style={styles.header}>
-      <Text variant="heading" level={2} aria-live="polite" style={layout.rest}>
+      <LiveText variant="heading" level={2} style={layout.rest}>
         {title}
-      </Text>
+      </LiveText>
       {actions}
       <Button label="Close" icon={X} iconOnly look="soft" onPress={onClose} />
     </View>

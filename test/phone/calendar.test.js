@@ -17,11 +17,23 @@ import {
   wait,
 } from './phone';
 import { act, fireEvent } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 beforeEach(async () => {
   await onboard();
   await press(/^Calendar/);
+});
+
+test('a screen reader hears the month when it turns, and not before', async () => {
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('March 2027');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await press('Next month');
+  // Android reads a live region by itself, and would otherwise say it twice.
+  expect(screen.getByText('April 2027')).toHaveProp('aria-live', 'polite');
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [['April 2027']] : [],
+  );
 });
 
 describe('official entries', () => {

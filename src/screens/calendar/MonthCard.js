@@ -4,7 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Later } from '../../components/Later';
-import { Text } from '../../components/Text';
+import { LiveText } from '../../components/LiveText';
 import { Toggle } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
 import { TARGET, layout, space } from '../../components/tokens';
@@ -44,9 +44,9 @@ export const MonthCard = memo(
             onStep={(step) => onMonth(addMonths(grid.month, step))}
           >
             <Touchable onPress={onPickMonth} style={[layout.rest, layout.centre, styles.month]}>
-              <Text variant="heading" centred aria-live="polite" style={styles.shrink}>
+              <LiveText variant="heading" centred style={styles.shrink}>
                 {monthText(grid.month)}
-              </Text>
+              </LiveText>
               <Icon glyph={ChevronDown} color={accent} />
             </Touchable>
           </Stepper>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { LiveText } from '../../components/LiveText';
 import { Screen } from '../../components/Screen';
 import { TalentPicker } from '../../components/TalentPicker';
-import { Text } from '../../components/Text';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useAppDispatch, useFan } from '../../hooks/useStore';
 import { useColourPreview } from '../../hooks/useTheme';
@@ -33,9 +33,9 @@ export function FavouriteScreen() {
       onBack={goBack}
       footer={
         <>
-          <Text tone="onFill" centred aria-live="polite">
-            Glowing for {chosen?.name ?? favoriteName}
-          </Text>
+          <LiveText tone="onFill" centred>
+            {`Glowing for ${chosen?.name ?? favoriteName}`}
+          </LiveText>
           <Button label="Save" look="raised" disabled={!chosen || saving} onPress={save} />
         </>
       }

@@ -4,6 +4,7 @@ import { BROWSER_LIMIT } from '../../components/AlarmStatus';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { MascotStage } from '../../components/MascotStage';
+import { LiveText } from '../../components/LiveText';
 import { Screen } from '../../components/Screen';
 import { TalentPicker } from '../../components/TalentPicker';
 import { Text } from '../../components/Text';
@@ -53,11 +54,11 @@ export function OnboardingScreen() {
         action={<StepDots step={1} />}
         footer={
           <>
-            <Text tone="onFill" centred aria-live="polite">
+            <LiveText tone="onFill" centred>
               {talent
                 ? `Glowing for ${talent.name}`
                 : 'Choose someone, and the app takes their colour.'}
-            </Text>
+            </LiveText>
             <Button label="Next" look="raised" disabled={!talent} onPress={() => setStep(2)} />
           </>
         }
