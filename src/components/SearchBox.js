@@ -4,8 +4,8 @@ import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { layout, radius, space, inputType } from './tokens';
 
-/** @param {{label: string, placeholder?: string, value: string, onChange: (value: string) => void}} props */
-export function SearchBox({ label, placeholder = label, value, onChange }) {
+/** @param {{label: string, placeholder?: string, value: string, onChange: (value: string) => void, onFocus?: () => void}} props */
+export function SearchBox({ label, placeholder = label, value, onChange, onFocus }) {
   const theme = useTheme();
   return (
     <View>
@@ -16,6 +16,7 @@ export function SearchBox({ label, placeholder = label, value, onChange }) {
         placeholderTextColor={theme.muted}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -48,5 +48,7 @@ export function Scene({ name, screen }) {
 
 const styles = StyleSheet.create({
   // Taking a list out of the layout would lose its place. A phone hides the tab by itself.
-  hidden: /** @type {object} */ (Platform.select({ web: { visibility: 'hidden' }, default: {} })),
+  hidden: /** @type {object} */ (
+    Platform.select({ web: { opacity: 0, contentVisibility: 'hidden' }, default: {} })
+  ),
 });

@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { memo, useId } from 'react';
 import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { DRAWING_SCALE, SHADING, mascotDrawing } from '../../utils/mascot/shape/drawing';
@@ -9,6 +10,12 @@ import { restingPose } from '../../utils/mascot/shape/motion';
 /** @import { ReactionKind } from '../../utils/mascot/shape/types' */
 
 const VIEW_BOX = [-1, -1, 2, 2].map((edge) => edge * DRAWING_SCALE).join(' ');
+
+const layersOf = lruMemoize(
+  /** @type {(look: Look, feeling: Feeling, reaction?: ReactionKind) => ReturnType<typeof mascotDrawing>} */
+  (look, feeling, reaction) => mascotDrawing(look, restingPose(feeling, reaction)),
+  { maxSize: 4 },
+);
 
 export const MascotDrawing = memo(
   /** @param {{ look: Look, feeling: Feeling, reaction?: ReactionKind, size: number }} props */
@@ -26,20 +33,18 @@ export const MascotDrawing = memo(
             <Stop offset={1} stopColor={shade} stopOpacity={0.4} />
           </RadialGradient>
         </Defs>
-        {mascotDrawing(look, restingPose(feeling, reaction)).map(
-          ({ path, fill, outlined }, index) => (
-            <Path
-              key={index}
-              d={path}
-              fill={fill === SHADING ? `url(#${shadingId})` : fill}
-              {...(outlined && {
-                stroke: ink,
-                strokeWidth: OUTLINE * DRAWING_SCALE,
-                strokeLinejoin: 'round',
-              })}
-            />
-          ),
-        )}
+        {layersOf(look, feeling, reaction).map(({ path, fill, outlined }, index) => (
+          <Path
+            key={index}
+            d={path}
+            fill={fill === SHADING ? `url(#${shadingId})` : fill}
+            {...(outlined && {
+              stroke: ink,
+              strokeWidth: OUTLINE * DRAWING_SCALE,
+              strokeLinejoin: 'round',
+            })}
+          />
+        ))}
       </Svg>
     );
   },

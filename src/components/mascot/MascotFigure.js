@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { StyleSheet, View } from 'react-native';
 import { mascotLook } from '../../utils/mascot/look';
 import { FlatMascot } from './FlatMascot';
@@ -8,6 +8,13 @@ import { useScene } from './useScene';
 
 /** @import { Feeling, Trait } from '../../utils/mascot/growth' */
 /** @import { Reaction } from './types' */
+
+/** One object on every screen, so that what is drawn from it is worked out once. */
+const lookOf = lruMemoize(
+  (/** @type {number} */ seed, /** @type {string} */ traits) =>
+    mascotLook({ seed, grownWith: JSON.parse(traits) }),
+  { maxSize: 4 },
+);
 
 /**
  * The mascot as a decoration: flat at once, and in 3D while `live` wherever 3D can load.
@@ -33,9 +40,7 @@ export function MascotFigure({
   still = false,
   backdrop,
 }) {
-  // An equal list in a new array must not rebuild the mesh.
-  const traits = JSON.stringify(grownWith);
-  const look = useMemo(() => mascotLook({ seed, grownWith: JSON.parse(traits) }), [seed, traits]);
+  const look = lookOf(seed, JSON.stringify(grownWith));
   const showing = { look, feeling, reaction: usePlayingReaction(reaction), still, size };
   const { Scene, drawn, onDrawn, onFailed } = useScene(live);
   const stage = { borderRadius: size / 2, backgroundColor: backdrop };

@@ -1,8 +1,31 @@
-import { useMemo } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useOfficialEntries, useRoster } from '../../hooks/useContent';
 import { useAppSelector, useFan } from '../../hooks/useStore';
-import { selectZone } from '../../services/store/selectors';
+import { selectNow } from '../../services/store/selectors';
 import { entriesByDay, favouriteFilter } from '../../utils/calendar/month';
+
+/** @import {Entry} from '../../utils/calendar/entry' */
+
+/** The grid, the list and the sheet ask for the same few months, so they share the answers. */
+const daysOf = lruMemoize(
+  /**
+   * @param {number} _now Local days depend on the time zone, which may have changed since.
+   * @param {string} month
+   * @param {Entry[]} own
+   * @param {Entry[]} agency
+   * @param {import('../../utils/roster').Roster | undefined} roster Given only to filter.
+   * @param {string} favouriteId
+   */
+  (_now, month, own, agency, roster, favouriteId) =>
+    entriesByDay(
+      [
+        ...own.filter(({ date }) => date.startsWith(month)),
+        ...(roster ? agency.filter(favouriteFilter(roster, favouriteId)) : agency),
+      ],
+      month,
+    ),
+  { maxSize: 6 },
+);
 
 /**
  * The fan's own and the official entries of a month, by day.
@@ -14,24 +37,10 @@ export function useMonthEntries(month, filtered) {
   const official = useOfficialEntries(month);
   const own = useFan((fan) => fan.entries);
   const watched = useFan((fan) => fan.watched);
-  const favoriteTalentId = useFan((fan) => fan.profile.favoriteTalentId);
+  const favouriteId = useFan((fan) => fan.profile.favoriteTalentId);
   const roster = useRoster(filtered);
-  const zone = useAppSelector(selectZone);
-
-  const filter = useMemo(
-    () => (filtered && roster ? favouriteFilter(roster, favoriteTalentId) : () => true),
-    [filtered, roster, favoriteTalentId],
-  );
+  const now = useAppSelector(selectNow);
   // Entries with alarms show even while the rest can't be read.
-  const agency = official ?? watched;
-  const days = useMemo(
-    () =>
-      entriesByDay(
-        [...own.filter(({ date }) => date.startsWith(month)), ...agency.filter(filter)],
-        month,
-      ),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- local days depend on the zone
-    [own, agency, filter, month, zone],
-  );
+  const days = daysOf(now, month, own, official ?? watched, roster, favouriteId);
   return { days, complete: official !== undefined };
 }

@@ -27,9 +27,9 @@ function Results({ catalogue: { songs, roster, creditsOf, search }, field }) {
   const { unit, talent, starredOnly = false } = filters;
   const starredIds = useStarredIds();
 
-  // The pause before the first search is time enough to get ready for it.
-  const isTyping = useAfterPaint(field.typed !== '');
-  useEffect(() => void (isTyping && search.prepare()), [isTyping, search]);
+  // The pause before the first key is time enough to get ready for it.
+  const willSearch = useAfterPaint(field.inUse);
+  useEffect(() => void (willSearch && search.prepare()), [willSearch, search]);
 
   const found = useMemo(() => search.find(field.query), [search, field.query]);
   const shown = useMemo(() => {
@@ -104,7 +104,12 @@ export const MusicScreen = memo(function MusicScreen() {
   return (
     <Screen title="Music Shop" onBack={useGoBack()} ownScroll>
       <View style={[layout.gutter, styles.controls]}>
-        <SearchBox label="Search songs" value={field.typed} onChange={field.type} />
+        <SearchBox
+          label="Search songs"
+          value={field.typed}
+          onChange={field.type}
+          onFocus={field.focus}
+        />
       </View>
       <Later>
         <Shop field={field} />

@@ -7,6 +7,7 @@ const DEBOUNCE_MS = 150;
 export function useSearchField() {
   const [typed, setTyped] = useState('');
   const [query, setQuery] = useState('');
+  const [inUse, setInUse] = useState(false);
   const follow = useMemo(() => debounce(setQuery, DEBOUNCE_MS), []);
   useEffect(() => follow.cancel, [follow]);
 
@@ -16,5 +17,5 @@ export function useSearchField() {
     follow(text);
     if (!text) follow.flush();
   }
-  return { typed, query, type };
+  return { typed, query, type, inUse, focus: () => setInUse(true) };
 }

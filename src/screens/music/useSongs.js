@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { usePart, useRoster } from '../../hooks/useContent';
 import { useFan } from '../../hooks/useStore';
 import { SONGS } from '../../services/content/partNames';
-import { creditsIn, createSongSearch, newestFirst } from '../../utils/music/catalogue';
+import { creditsIn, createSongSearch, latestReleases } from '../../utils/music/catalogue';
 
 /** @import {Song} from '../../utils/music/song' */
 /** @import {Roster} from '../../utils/roster' */
@@ -13,7 +13,7 @@ import { creditsIn, createSongSearch, newestFirst } from '../../utils/music/cata
 const catalogueOf = createSelector(
   [(/** @type {Song[]} */ songs) => songs, (_songs, /** @type {Roster} */ roster) => roster],
   (published, roster) => {
-    const songs = newestFirst(published);
+    const songs = latestReleases(published);
     return { songs, roster, creditsOf: creditsIn(roster), search: createSongSearch(songs, roster) };
   },
 );

@@ -15,10 +15,6 @@ export const selectToday = (state) => localDate(state.device.now);
 export const selectThemeColour = ({ device, fan }) =>
   device.previewColour ?? fan.profile?.themeColorHex ?? AGENCY_COLOUR;
 
-/** Changes when the fan travels, so that whatever was worked out in local time is worked out again. */
-export const selectZone = (/** @type {State} */ state) =>
-  new Date(state.device.now).getTimezoneOffset();
-
 /**
  * An entry that is kept with the fan's data: one of their own, or an official one with an alarm.
  *

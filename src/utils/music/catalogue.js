@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import once from 'lodash/once';
+import { newestFirst } from '../newestFirst';
 import { createFinder } from '../search/finder';
 import { readQuery } from '../search/query';
 import { nameText } from '../search/searchText';
@@ -9,16 +10,8 @@ import { nameText } from '../search/searchText';
 
 /** @typedef {{unit?: Unit, talents: Talent[]}} Credits */
 
-/**
- * Undated songs come last, and those of one day keep the editors' order.
- *
- * @param {Song[]} songs
- */
-export function newestFirst(songs) {
-  const byDate = groupBy(songs, ({ releaseDate = '' }) => releaseDate);
-  const dates = Object.keys(byDate).sort().reverse();
-  return dates.flatMap((date) => byDate[date]);
-}
+/** @param {Song[]} songs */
+export const latestReleases = (songs) => newestFirst(songs, (song) => song.releaseDate);
 
 /** @param {Talent[]} talents A map, since a unit's id could be "constructor". */
 const membersByUnit = (talents) => new Map(Object.entries(groupBy(talents, 'unitId')));

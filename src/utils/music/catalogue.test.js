@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { toKatakana, toRomaji } from 'wanakana';
 import { titleText } from '../search/searchText';
-import { createSongSearch, newestFirst } from './catalogue';
+import { createSongSearch, latestReleases } from './catalogue';
 
 const roster = {
   units: [{ id: 'sugar', name: 'Sugar Comet' }],
@@ -79,7 +79,7 @@ test('exact titles come first, then leading ones, then the rest, and names last'
 
 test('the newest songs come first, and undated ones last', () => {
   const songs = [undefined, '2026-01-02', '2027-01-01'].map((releaseDate) => ({ releaseDate }));
-  expect(newestFirst(songs)).toEqual([songs[2], songs[1], songs[0]]);
+  expect(latestReleases(songs)).toEqual([songs[2], songs[1], songs[0]]);
 });
 
 const KANA = [

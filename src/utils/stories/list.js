@@ -1,18 +1,14 @@
+import { newestFirst } from '../newestFirst';
 import { isPublished } from './story';
 
 /** @import {ListedStory} from './story' */
 
-/** @type {(first: ListedStory, second: ListedStory) => number} */
-const newestFirst = ({ publishedAt: first = '' }, { publishedAt: second = '' }) =>
-  first === second ? 0 : first < second ? 1 : -1;
-
-/**
- * Newest first, then the undated. Stories of one day keep the editors' order.
- *
- * @type {(stories: ListedStory[], today: string) => ListedStory[]}
- */
+/** @type {(stories: ListedStory[], today: string) => ListedStory[]} Newest first. */
 export const publishedStories = (stories, today) =>
-  stories.filter((story) => isPublished(story, today)).sort(newestFirst);
+  newestFirst(
+    stories.filter((story) => isPublished(story, today)),
+    (story) => story.publishedAt,
+  );
 
 /**
  * What to read after a story: the next unread one down the list, or else from its top.

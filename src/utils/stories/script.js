@@ -28,8 +28,10 @@ export function toScript(pages, cast, talentsById) {
   const everyone = once(() => byName([...talentsById.values()]));
   const own = byName(cast);
   /** @type {(name: string) => Speaker} */
-  const identify = (name) =>
-    talentsById.get(name) ?? own.get(fold(name)) ?? everyone().get(fold(name)) ?? { name };
+  function identify(name) {
+    const folded = fold(name);
+    return talentsById.get(name) ?? own.get(folded) ?? everyone().get(folded) ?? { name };
+  }
 
   /** @type {string | undefined} */
   let picture;
