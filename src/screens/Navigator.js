@@ -16,6 +16,8 @@ const Tabs = createBottomTabNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
 
+const NO_HEADER = { headerShown: false, header: () => null };
+
 const DOCUMENT_TITLE = {
   /** @type {(options: unknown, route?: {name: string}) => string} */
   formatter: (_options, route) => (route ? `${route.name} · Idol Fan` : 'Idol Fan'),
@@ -48,7 +50,7 @@ export function Navigator() {
       <Tabs.Navigator
         tabBar={() => null}
         backBehavior="fullHistory"
-        screenOptions={{ headerShown: false }}
+        screenOptions={NO_HEADER}
       >
         {(hasFan ? ROUTES : [ONBOARDING]).map(({ name, screen }) => (
           <Tabs.Screen key={name} name={name}>

@@ -1,7 +1,7 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { useOfficialEntries, useRoster } from '../../hooks/useContent';
 import { useAppSelector, useFan } from '../../hooks/useStore';
-import { selectNow } from '../../services/store/selectors';
+import { selectZone } from '../../services/store/selectors';
 import { entriesByDay, favouriteFilter } from '../../utils/calendar/month';
 
 /** @import {Entry} from '../../utils/calendar/entry' */
@@ -9,14 +9,14 @@ import { entriesByDay, favouriteFilter } from '../../utils/calendar/month';
 /** The grid, the list and the sheet ask for the same few months, so they share the answers. */
 const daysOf = lruMemoize(
   /**
-   * @param {number} _now Local days depend on the time zone, which may have changed since.
+   * @param {string} _zone Local days depend on it.
    * @param {string} month
    * @param {Entry[]} own
    * @param {Entry[]} agency
    * @param {import('../../utils/roster').Roster | undefined} roster Given only to filter.
    * @param {string} favouriteId
    */
-  (_now, month, own, agency, roster, favouriteId) =>
+  (_zone, month, own, agency, roster, favouriteId) =>
     entriesByDay(
       [
         ...own.filter(({ date }) => date.startsWith(month)),
@@ -39,8 +39,8 @@ export function useMonthEntries(month, filtered) {
   const watched = useFan((fan) => fan.watched);
   const favouriteId = useFan((fan) => fan.profile.favoriteTalentId);
   const roster = useRoster(filtered);
-  const now = useAppSelector(selectNow);
+  const zone = useAppSelector(selectZone);
   // Entries with alarms show even while the rest can't be read.
-  const days = daysOf(now, month, own, official ?? watched, roster, favouriteId);
+  const days = daysOf(zone, month, own, official ?? watched, roster, favouriteId);
   return { days, complete: official !== undefined };
 }

@@ -1,9 +1,11 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { dueAlarms, timeAlarms, upcomingAlarms } from '../../utils/calendar/alarms';
-import { localDate } from '../../utils/dates';
+import { HOUR, localDate } from '../../utils/dates';
 import { AGENCY_COLOUR } from '../../utils/palette';
 
 /** @import {State} from './createStore' */
+
+const HALF_A_YEAR = 182 * 24 * HOUR;
 
 /** @param {State} state */
 export const selectNow = (state) => state.device.now;
@@ -14,6 +16,14 @@ export const selectToday = (state) => localDate(state.device.now);
 /** @param {State} state */
 export const selectThemeColour = ({ device, fan }) =>
   device.previewColour ?? fan.profile?.themeColorHex ?? AGENCY_COLOUR;
+
+/**
+ * Changes when the fan travels. Two zones can share an offset for half of the year.
+ *
+ * @param {State} state
+ */
+export const selectZone = ({ device: { now } }) =>
+  [now, now + HALF_A_YEAR].map((instant) => new Date(instant).getTimezoneOffset()).join();
 
 /**
  * An entry that is kept with the fan's data: one of their own, or an official one with an alarm.
