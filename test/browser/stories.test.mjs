@@ -141,3 +141,15 @@ for (const [talent, colorScheme] of [
     assert.equal(await page.getByText(/^Line \d+/).count(), 3);
   });
 }
+
+test('a long list scrolls to its end in a browser that reports no idle time', async (t) => {
+  const stories = Array.from({ length: 60 }, (_, id) => ({ ...NOTE, id, title: `Note ${id}.` }));
+  const { page } = await openList(t, { stories });
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await page.reload();
+  await page.getByTestId('story-row').first().hover();
+  await eventually(async () => {
+    await page.mouse.wheel(0, 900);
+    return page.getByText('Note 59.').count();
+  }, 1);
+});
