@@ -218,3 +218,31 @@ test('of 70 alarms the soonest 50 are with the OS, topped up on each open', asyn
   await leaveAndReturn();
   expect(ringTimes()).toHaveLength(50);
 });
+
+describe('notices that pile up', () => {
+  const moveTo = (day) =>
+    publish({ contentVersion: day, officialEntries: [{ ...DEADLINE, date: `2027-03-${day}` }] });
+
+  beforeEach(async () => {
+    await onboard();
+    await alarmTheDeadline();
+  });
+
+  test('one about a move stops promising alarms once the entry is removed', async () => {
+    await moveTo(20);
+    await publish({ contentVersion: 21, officialEntries: [SINGLE] });
+    await press(/^Calendar/);
+    expect(screen.getByText(/It has changed again since\.$/)).toBeOnTheScreen();
+    expect(screen.getByText(/Its alarms are cancelled\.$/)).toBeOnTheScreen();
+    expect(screen.queryByText(/alarms have moved/)).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+  });
+
+  test('three are shown, and the rest on request', async () => {
+    for (const day of [20, 21, 22, 23, 24]) await moveTo(day);
+    await press(/^Calendar/);
+    expect(screen.getAllByText(/has moved$/)).toHaveLength(3);
+    await press('Show 2 more');
+    expect(screen.getAllByText(/has moved$/)).toHaveLength(5);
+  });
+});

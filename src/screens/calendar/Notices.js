@@ -1,9 +1,10 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { AlarmProblem } from '../../components/AlarmStatus';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { useAppDispatch, useAppSelector, useFan } from '../../hooks/useStore';
 import { deviceChanged } from '../../services/store/deviceSlice';
 import { fanActions } from '../../services/store/fanSlice';
@@ -11,12 +12,20 @@ import { acknowledgeAlarms } from '../../services/store/fanThunks';
 import { selectDueAlarms, selectUpcomingAlarmCount } from '../../services/store/selectors';
 import { noticeText, whenText } from '../../utils/calendar/entryText';
 
+/** Of each kind, so that a fan who was long away can still see the month. */
+const FIRST_BANNERS = 3;
+
 /** What needs the fan's attention: alarms that came due, and entries that moved or went. */
 export const Notices = memo(function Notices() {
   const dispatch = useAppDispatch();
   const notices = useFan((fan) => fan.notices);
   const due = useAppSelector(selectDueAlarms);
   const awaitsAlarms = useAppSelector(selectUpcomingAlarmCount) > 0;
+  const [most, setMost] = useState(FIRST_BANNERS);
+  const dueEntries = [...new Set(due.map((alarm) => alarm.entry))];
+  const newestNotices = [...notices].reverse();
+  const hidden = dueEntries.slice(most).length + notices.slice(most).length;
+  const latest = new Map(notices.map((notice) => [notice.entryId, notice]));
   /** @param {string} requestedEntryId */
   const open = (requestedEntryId) => ({
     label: 'Open',
@@ -24,7 +33,7 @@ export const Notices = memo(function Notices() {
   });
   return (
     <>
-      {[...new Set(due.map((alarm) => alarm.entry))].map((entry) => (
+      {dueEntries.slice(0, most).map((entry) => (
         <Banner
           key={entry.id}
           icon={BellRing}
@@ -36,18 +45,21 @@ export const Notices = memo(function Notices() {
           ]}
         />
       ))}
-      {notices.map((notice) => (
+      {newestNotices.slice(0, most).map((notice) => (
         <Banner
           key={notice.id}
           icon={notice.to ? CalendarClock : CalendarX}
           title={`“${notice.title}” ${notice.to ? 'has moved' : 'was removed'}`}
-          message={noticeText(notice)}
+          message={noticeText(notice, latest.get(notice.entryId) !== notice)}
           actions={[
-            ...(notice.to ? [open(notice.entryId)] : []),
+            ...(notice.to && latest.get(notice.entryId)?.to ? [open(notice.entryId)] : []),
             { label: 'Dismiss', onPress: () => dispatch(fanActions.noticeDismissed(notice.id)) },
           ]}
         />
       ))}
+      {hidden > 0 && (
+        <Button look="raised" label={`Show ${hidden} more`} onPress={() => setMost(Infinity)} />
+      )}
       {awaitsAlarms && <AlarmProblem />}
     </>
   );

@@ -39,7 +39,9 @@ export const hasMoved = (before, after) =>
 export function followEntry(list, entryId, latest, now) {
   const known = list.watched.find((entry) => entry.id === entryId);
   if (!known) return list;
-  const watched = list.watched.flatMap((entry) => (entry === known ? (latest ?? []) : entry));
+  const watched = latest
+    ? list.watched.map((entry) => (entry === known ? latest : entry))
+    : list.watched.filter((entry) => entry !== known);
   if (latest && !hasMoved(known, latest)) return { ...list, watched };
 
   const offsets = offsetsOf(list.alarms, entryId);

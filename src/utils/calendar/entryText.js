@@ -19,11 +19,12 @@ export function agencyTimeText(timing) {
   return `Agency time: ${shortDate(timing)}${zone}`;
 }
 
-/** @param {Notice} notice */
-export function noticeText({ from, to, alarmPassed }) {
+/** @type {(notice: Notice, isOutdated: boolean) => string} */
+export function noticeText({ from, to, alarmPassed }, isOutdated) {
   if (!to) return `It was on ${whenText(from)}. Its alarms are cancelled.`;
-  const alarms = alarmPassed
-    ? 'The new alarm time has passed, so that alarm won’t ring.'
-    : 'Its alarms have moved with it.';
-  return `From ${whenText(from)} to ${whenText(to)}. ${alarms}`;
+  const move = `From ${whenText(from)} to ${whenText(to)}.`;
+  if (isOutdated) return `${move} It has changed again since.`;
+  return alarmPassed
+    ? `${move} The new alarm time has passed, so that alarm won’t ring.`
+    : `${move} Its alarms have moved with it.`;
 }
