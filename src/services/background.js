@@ -45,6 +45,8 @@ export const startBackgroundWork =
     }
 
     const appState = AppState.addEventListener('change', onAppState);
+    // This code loads after Home, and the fan may have left, or left and returned, meanwhile.
+    dispatch(deviceChanged({ now: Date.now() }));
     if (AppState.currentState === 'background') onAppState('background');
     const stops = [
       () => appState?.remove(),

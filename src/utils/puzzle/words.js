@@ -31,5 +31,5 @@ export const turnText = ({ points, steps, shuffle, game }) =>
 /** @type {(score: number, xp: number) => string} */
 export const xpReason = (score, xp) =>
   xp < xpWorth(score)
-    ? `This game was worth ${xpWorth(score)} XP, but puzzles give up to ${XP_A_DAY} XP a day. There is more tomorrow.`
+    ? `This game was worth ${xpWorth(score)} XP, but puzzles give up to ${XP_A_DAY} XP a day.`
     : `Every ${POINTS_PER_XP} points earn 1 XP.`;
