@@ -6,10 +6,6 @@ import { startCommand } from './command.mjs';
 import { folderWith } from './folder.mjs';
 import { BUCKET, awsSettings } from './s3.mjs';
 
-// The benchmark takes these from here, with `openLine`.
-export { startCommand };
-export { writeFolder } from './folder.mjs';
-
 /** The network between editors and the bucket. It lists writes, and `mayPass` can hold or cut one. */
 export async function openLine(endpoint) {
   const line = { writes: [], mayPass: async () => true };
