@@ -47,11 +47,7 @@ export function Navigator() {
       documentTitle={DOCUMENT_TITLE}
     >
       {/* Home's tiles are the menu, so there is no tab bar. */}
-      <Tabs.Navigator
-        tabBar={() => null}
-        backBehavior="fullHistory"
-        screenOptions={NO_HEADER}
-      >
+      <Tabs.Navigator tabBar={() => null} backBehavior="fullHistory" screenOptions={NO_HEADER}>
         {(hasFan ? ROUTES : [ONBOARDING]).map(({ name, screen }) => (
           <Tabs.Screen key={name} name={name}>
             {() => <Scene name={name} screen={screen} />}
