@@ -4,7 +4,6 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { version } from '../../../package.json';
-import { AlarmStatus, BADGE_ONLY } from '../../components/AlarmStatus';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/IconDisc';
@@ -13,24 +12,20 @@ import { Penlight } from '../../components/Penlight';
 import { ResetDialog } from '../../components/ResetDialog';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { Toggle } from '../../components/Toggle';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useAppDispatch, useFan } from '../../hooks/useStore';
-import { turnOnNotifications } from '../../services/alarms/permission';
-import { fanActions } from '../../services/store/fanSlice';
 import { resetFan } from '../../services/store/fanThunks';
 import { ContentCard } from './ContentCard';
 import { LinkRow } from './LinkRow';
+import { NotificationsCard } from './NotificationsCard';
 import { PrivacyCard } from './PrivacyCard';
 
 export function SettingsScreen() {
   const dispatch = useAppDispatch();
   const { navigate } = useNavigation();
-  const { favoriteName, themeColorHex, notificationsEnabled } = useFan((fan) => fan.profile);
+  const favoriteName = useFan((fan) => fan.profile.favoriteName);
+  const themeColorHex = useFan((fan) => fan.profile.themeColorHex);
   const [askingToReset, setAskingToReset] = useState(false);
-  /** @param {boolean} on */
-  const switchNotifications = (on) =>
-    on ? dispatch(turnOnNotifications()) : dispatch(fanActions.notificationsSwitched(false));
   return (
     <Screen title="Settings" onBack={useGoBack()}>
       <LinkRow
@@ -39,16 +34,7 @@ export function SettingsScreen() {
         picture={<Penlight colour={themeColorHex} size={44} />}
         onPress={() => navigate('Favourite')}
       />
-      <Card>
-        <Toggle label="Notifications" value={notificationsEnabled} onChange={switchNotifications} />
-        {notificationsEnabled ? (
-          <AlarmStatus />
-        ) : (
-          <Text variant="caption" tone="muted">
-            {BADGE_ONLY}
-          </Text>
-        )}
-      </Card>
+      <NotificationsCard />
       <Later>
         <LinkRow
           label="Edit Menu"
