@@ -3,11 +3,11 @@ import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { Later } from '../../components/Later';
 import { LiveText } from '../../components/LiveText';
 import { Toggle } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
 import { TARGET, layout, space } from '../../components/tokens';
-import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useAppDispatch, useFan } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { fanActions } from '../../services/store/fanSlice';
@@ -32,8 +32,6 @@ export const MonthCard = memo(
     const { accent } = useTheme();
     const { width } = useWindowDimensions();
     const filtered = useFan((fan) => fan.profile.onlyFavoriteUnit);
-    // A month of buttons would hold back the frame that answers the tap.
-    const isPainted = useAfterPaint(true, false);
     // On the narrowest phones the card reaches into the screen's margins.
     const marginHorizontal = Math.max(-space.lg, Math.min(0, (width - LEAST_WIDTH) / 2 - space.lg));
 
@@ -53,15 +51,15 @@ export const MonthCard = memo(
             </Touchable>
           </Stepper>
         </View>
-        {isPainted ? <MonthGrid {...grid} /> : <View style={styles.roomForDays} />}
+        <MonthGrid {...grid} />
         <View style={[styles.inset, styles.filter]}>
-          {isPainted && (
+          <Later>
             <Toggle
               label="Favourite’s unit only"
               value={filtered}
               onChange={(on) => dispatch(fanActions.favouriteFilterSwitched(on))}
             />
-          )}
+          </Later>
         </View>
       </Card>
     );
@@ -76,8 +74,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   inset: { paddingHorizontal: space.md },
-  // Five weeks and their headings.
-  roomForDays: { height: 5.4 * TARGET },
   filter: { minHeight: TARGET },
   month: { flexDirection: 'row', gap: space.xs },
   shrink: { flexShrink: 1 },

@@ -62,8 +62,8 @@ export function PuzzleScreen() {
         ) : (
           <>
             <Board size={size}>
+              {stage}
               <Later>
-                {stage}
                 <Cells
                   {...{ board, size, selected, hint }}
                   onTap={aim.tap}
