@@ -19,13 +19,15 @@ const FIRST_BANNERS = 3;
 export const Notices = memo(function Notices() {
   const dispatch = useAppDispatch();
   const notices = useFan((fan) => fan.notices);
+  const watched = useFan((fan) => fan.watched);
   const due = useAppSelector(selectDueAlarms);
   const awaitsAlarms = useAppSelector(selectUpcomingAlarmCount) > 0;
   const [most, setMost] = useState(FIRST_BANNERS);
   const dueEntries = [...new Set(due.map((alarm) => alarm.entry))];
   const newestNotices = [...notices].reverse();
   const hidden = dueEntries.slice(most).length + notices.slice(most).length;
-  const latest = new Map(notices.map((notice) => [notice.entryId, notice]));
+  /** @param {{entryId: string}} notice */
+  const entryOf = ({ entryId }) => watched.find(({ id }) => id === entryId);
   /** @param {string} requestedEntryId */
   const open = (requestedEntryId) => ({
     label: 'Open',
@@ -50,9 +52,9 @@ export const Notices = memo(function Notices() {
           key={notice.id}
           icon={notice.to ? CalendarClock : CalendarX}
           title={`“${notice.title}” ${notice.to ? 'has moved' : 'was removed'}`}
-          message={noticeText(notice, latest.get(notice.entryId) !== notice)}
+          message={noticeText(notice, entryOf(notice))}
           actions={[
-            ...(notice.to && latest.get(notice.entryId)?.to ? [open(notice.entryId)] : []),
+            ...(notice.to && entryOf(notice) ? [open(notice.entryId)] : []),
             { label: 'Dismiss', onPress: () => dispatch(fanActions.noticeDismissed(notice.id)) },
           ]}
         />

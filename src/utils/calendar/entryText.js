@@ -1,4 +1,5 @@
 import { shortDate, utcOffsetText } from '../dateText';
+import { hasMoved } from './changes';
 import { localSlot } from './entry';
 
 /** @import {Notice} from './changes' */
@@ -19,11 +20,17 @@ export function agencyTimeText(timing) {
   return `Agency time: ${shortDate(timing)}${zone}`;
 }
 
-/** @type {(notice: Notice, isOutdated: boolean) => string} */
-export function noticeText({ from, to, alarmPassed }, isOutdated) {
+/**
+ * Speaks of a moved entry's alarms only while they are still where that move put them.
+ *
+ * @param {Notice} notice
+ * @param {Timing} [watched] Where the entry is now, if it still has alarms.
+ */
+export function noticeText({ from, to, alarmPassed }, watched) {
   if (!to) return `It was on ${whenText(from)}. Its alarms are cancelled.`;
   const move = `From ${whenText(from)} to ${whenText(to)}.`;
-  if (isOutdated) return `${move} It has changed again since.`;
+  if (!watched) return move;
+  if (hasMoved(to, watched)) return `${move} It has moved again since.`;
   return alarmPassed
     ? `${move} The new alarm time has passed, so that alarm won’t ring.`
     : `${move} Its alarms have moved with it.`;
