@@ -1,4 +1,4 @@
 import path from 'node:path';
 
-/** @param {string} relative */
-export const inProject = (relative) => path.join(import.meta.dirname, '..', relative);
+/** @param {string[]} parts */
+export const inProject = (...parts) => path.join(import.meta.dirname, '..', ...parts);

@@ -1,14 +1,14 @@
 // Writes the list that the Licences screen shows. With --check, fails if it is out of date.
 import { readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import groupBy from 'lodash/groupBy.js';
 import { format, resolveConfig } from 'prettier';
+import { inProject } from '../project.mjs';
 import { nativeNotices, noticeOf } from './notice.mjs';
-import { ROOT, shippedPackageFolders } from './shipped.mjs';
+import { shippedPackageFolders } from './shipped.mjs';
 
 const LIST = 'src/screens/settings/licences.json';
-const filepath = path.join(ROOT, LIST);
+const filepath = inProject(LIST);
 
 const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
 

@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { inProject } from '../project.mjs';
 import { NATIVE } from './native.mjs';
-import { ROOT } from './shipped.mjs';
 
 const REACT_NATIVE = 'node_modules/react-native';
 
@@ -18,10 +17,10 @@ const TERMS = {
 
 /** @param {string} folder */
 const licenceFilesIn = (folder) =>
-  readdirSync(path.join(ROOT, folder))
+  readdirSync(inProject(folder))
     .filter((name) => /^(licen[cs]e|notice|copying)/i.test(name))
     .sort()
-    .map((name) => readFileSync(path.join(ROOT, folder, name), 'utf8'))
+    .map((name) => readFileSync(inProject(folder, name), 'utf8'))
     .join('\n\n');
 
 /**
@@ -62,7 +61,7 @@ function missingText({ name, license, author }) {
 
 /** @param {string} folder */
 export function noticeOf(folder) {
-  const about = JSON.parse(readFileSync(path.join(ROOT, folder, 'package.json'), 'utf8'));
+  const about = JSON.parse(readFileSync(inProject(folder, 'package.json'), 'utf8'));
   if (typeof about.license !== 'string') throw new Error(`${about.name} names no licence.`);
   return {
     name: /** @type {string} */ (about.name),

@@ -1,10 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { build } from 'vite';
-
-export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+import { buildApp } from '../buildApp.mjs';
+import { inProject } from '../project.mjs';
 
 /** Fonts ship as files, which no source map names. */
 const FONTS = ['node_modules/@expo-google-fonts/fredoka', 'node_modules/@fontsource/fredoka'];
@@ -21,17 +19,13 @@ const sourcesIn = (folder) =>
     .flatMap((name) => JSON.parse(readFileSync(path.join(folder, name), 'utf8')).sources);
 
 function phoneSources() {
-  execFileSync(process.execPath, ['tools/bundle.mjs'], { cwd: ROOT, stdio: 'inherit' });
-  return sourcesIn(path.join(ROOT, 'dist/native'));
+  execFileSync(process.execPath, ['tools/bundle.mjs'], { cwd: inProject(''), stdio: 'inherit' });
+  return sourcesIn(inProject('dist/native'));
 }
 
 async function browserSources() {
-  const outDir = path.join(ROOT, 'dist/licences');
-  await build({
-    configFile: path.join(ROOT, 'web/vite.config.mjs'),
-    logLevel: 'error',
-    build: { outDir, sourcemap: true },
-  });
+  const outDir = inProject('dist/licences');
+  await buildApp(outDir, { sourcemap: true });
   return sourcesIn(outDir);
 }
 
